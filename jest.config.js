@@ -1,0 +1,30 @@
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@dr.pogodin',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-native',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  testTimeout: 60000,
+  moduleNameMapper: {
+    // Metro resolves this package to its source.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+  ],
+};
