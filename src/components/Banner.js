@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, tones } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const TONE_ICONS = {
+  neutral: 'information-outline',
+  primary: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+};
+
+/** An inline message with an optional action and an optional close button. */
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = TONE_ICONS[tone],
+  actionLabel,
+  onAction,
+  onClose,
+  style,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon} color={foreground} />
+      <View style={styles.content}>
+        <Text
+          variant="captionMedium"
+          color={foreground}
+          role={tone === 'error' ? 'alert' : undefined}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {actionLabel ? (
+          <TextButton
+            label={actionLabel}
+            color={foreground}
+            textVariant="captionStrong"
+            onPress={onAction}
+          />
+        ) : null}
+      </View>
+      {onClose ? (
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          size={20}
+          color={foreground}
+          style={styles.close}
+          onPress={onClose}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+    paddingRight: 6,
+    borderRadius: radii.card,
+  },
+  // The action wraps below the message when it needs over 40% of the width.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: '60%',
+    paddingVertical: 10,
+    paddingRight: spacing.sm,
+  },
+  close: { marginLeft: -spacing.md },
+});

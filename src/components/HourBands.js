@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { buildHourBands } from '../domain/hourBands';
+import { useFormatters } from '../hooks/useFormatters';
+import { tones } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Text } from './Text';
+
+const DUE_TONE = { foreground: 'onPrimary', background: 'primary' };
+
+const CELL_TONES = {
+  work: tones.success,
+  edge: tones.warning,
+  night: { foreground: 'onSurfaceVariant', background: 'background' },
+};
+
+function Band({ shift, cells }) {
+  const { colors } = useTheme();
+  const { formatHour } = useFormatters();
+  // The first and last cells show only as far as `shift` moves them in.
+  const cellPercent = 100 / (cells.length - 2);
+  const position = {
+    width: `${cells.length * cellPercent}%`,
+    left: `${(shift - 1) * cellPercent}%`,
+  };
+
+  return (
+    <View style={styles.viewport}>
+      <View style={[styles.band, position]}>
+        {cells.map(({ hour, kind, isDue }, index) => {
+          const { foreground, background } = isDue
+            ? DUE_TONE
+            : CELL_TONES[kind];
+          return (
+            <View
+              key={index}
+              style={[styles.cell, { backgroundColor: colors[background] }]}
+            >
+              <Text variant="badge" color={foreground} allowFontScaling={false}>
+                {formatHour(hour)}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * The hours around `dueMs` in `tz`, above the same hours in `deviceZone`. It is
+ * hidden from screen readers, so show both times as text beside it.
+ */
+export function HourBands({ dueMs, tz, deviceZone, floating = false }) {
+  const { target, local } = buildHourBands({
+    dueMs,
+    tz: floating ? deviceZone : tz,
+    deviceZone,
+  });
+
+  return (
+    <View aria-hidden style={styles.bands}>
+      {floating ? null : <Band {...target} />}
+      <Band {...local} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bands: { gap: 3 },
+  viewport: { overflow: 'hidden', borderRadius: 6 },
+  band: { flexDirection: 'row', gap: 1 },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', height: 20 },
+});

@@ -1,0 +1,15 @@
+import { ListRow } from './ListRow';
+
+/** A row with a selection mark. Pass `role="checkbox"` in a multiple selection. */
+export function RadioRow({ selected, ...rowProps }) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={selected}
+      icon={selected ? 'check-circle' : 'circle-outline'}
+      iconColor={selected ? 'primary' : 'outline'}
+      chevron={false}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { createStyles } from '../theme/createStyles';
+import { radii, spacing } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+/** Clears the tab bar and a Screen's footer. */
+const BOTTOM_OFFSET = 68;
+
+const TONE_ICONS = {
+  success: 'check-circle',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+/** `tone` is 'success', 'warning' or 'error'; without one the toast has no icon. */
+export function showToast({ message, actionLabel, onAction, tone }) {
+  Toast.show({
+    type: 'message',
+    visibilityTime: actionLabel ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    props: { message, actionLabel, onAction, tone },
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastMessage({ message, actionLabel, onAction, tone }) {
+  const styles = useStyles();
+
+  function handleAction() {
+    Toast.hide();
+    onAction();
+  }
+
+  return (
+    <View style={styles.toast}>
+      {TONE_ICONS[tone] ? <Icon name={TONE_ICONS[tone]} color={tone} /> : null}
+      <Text style={styles.message}>{message}</Text>
+      {actionLabel ? (
+        <TextButton label={actionLabel} onPress={handleAction} />
+      ) : null}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  // The library keeps a hidden toast mounted, where a screen reader finds it.
+  message: ({ isVisible, props }) =>
+    isVisible ? <ToastMessage {...props} /> : null,
+};
+
+/** Mount it once, after the navigation container. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, isDark }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.outline,
+    backgroundColor: isDark ? colors.surfaceVariant : colors.surface,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.md },
+}));

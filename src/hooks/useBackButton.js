@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isActive`, Android's back button calls `onBack` instead of navigating. */
+export function useBackButton(onBack, isActive = true) {
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isActive, onBack]);
+}
