@@ -1,0 +1,3 @@
+export function createClock() {
+  return { getNowMs: () => Date.now() };
+}

@@ -1,0 +1,14 @@
+/** The methods that `NativeEventEmitter` requires of a native module. */
+export const EVENT_EMITTER_METHODS = {
+  addListener() {},
+  removeListeners() {},
+};
+
+export function emitNativeEvent(eventName, payload) {
+  require('react-native').DeviceEventEmitter.emit(eventName, payload);
+}
+
+/** Resolves after every promise callback that is already queued has run. */
+export function flushPromises() {
+  return new Promise(jest.requireActual('timers').setImmediate);
+}
