@@ -1,6 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { buildCatalog } = require('./zoneCatalog/buildCatalog');
+const { buildSearchIndex } = require('./zoneCatalog/buildSearchIndex');
+const { loadCities } = require('./zoneCatalog/cities');
 
 // A constant keeps the output reproducible. Set it to the current date when
 // upgrading moment-timezone: the outdated-tzdata check covers the year before.
@@ -15,3 +17,7 @@ function writeJson(fileName, value) {
 
 const catalog = buildCatalog(GENERATION_DATE);
 writeJson('zoneCatalog.json', catalog);
+writeJson(
+  'zoneSearchIndex.json',
+  buildSearchIndex(catalog, loadCities(catalog)),
+);

@@ -1,4 +1,5 @@
 const { keyword } = require('cldr-bcp47/bcp47/timezone.json');
+const { supplemental } = require('cldr-core/supplemental/metaZones.json');
 
 const LANGUAGES = ['en', 'zh-Hans', 'zh-Hant', 'es', 'ja', 'ko', 'de'];
 
@@ -46,9 +47,42 @@ function getCountryName(countryCode, language) {
   return shortName ?? territories[countryCode];
 }
 
+/** Includes variants such as "UK" and "Czech Republic". */
+function listCountryNames(countryCode, language) {
+  return Object.entries(loadTerritories(language))
+    .filter(([key]) => key.split('-')[0] === countryCode)
+    .map(([, name]) => name);
+}
+
+/**
+ * Returns the current metazone of `tz`, if any: CLDR's id for the zones that
+ * share a name such as "Eastern Time".
+ */
+function findMetazone(tz) {
+  const { timezone } = supplemental.metaZones.metazoneInfo;
+  const usages = findZoneNode(timezone, tz) ?? [];
+  return usages.map(usage => usage.usesMetazone).find(usage => !usage._to)
+    ?._mzone;
+}
+
+function listMetazoneNames(metazone, language) {
+  const names = loadTimeZoneNames(language).metazone[metazone];
+  return Object.values(names?.long ?? {});
+}
+
+/** Returns names that belong to `tz` alone, such as "British Summer Time". */
+function listZoneNames(tz, language) {
+  const names = findZoneNode(loadTimeZoneNames(language).zone, tz);
+  return Object.values(names?.long ?? {});
+}
+
 module.exports = {
   LANGUAGES,
+  findMetazone,
   getCityName,
   getCountryName,
+  listCountryNames,
   listEquivalentIds,
+  listMetazoneNames,
+  listZoneNames,
 };

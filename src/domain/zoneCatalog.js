@@ -1,6 +1,8 @@
 import { memoize } from './memoize';
 
-const loadCatalog = memoize(() => require('../generated/zoneCatalog.json'));
+function loadCatalog() {
+  return require('../generated/zoneCatalog.json');
+}
 
 const getIdsByLowerCaseName = memoize(() => {
   const idsByName = new Map();
@@ -14,6 +16,10 @@ const getIdsByLowerCaseName = memoize(() => {
 
 /** Returns the canonical id for an id or alias in any letter case, or null. */
 export function resolveZoneId(text) {
+  // Most ids are canonical, so a launch need not build the table of aliases.
+  if (Object.hasOwn(loadCatalog().zones, text)) {
+    return text;
+  }
   return getIdsByLowerCaseName().get(text.toLowerCase()) ?? null;
 }
 
@@ -67,4 +73,14 @@ export function getCatalogRange() {
 export function listZonePeriods(tz) {
   const zone = findZone(tz);
   return zone ? loadCatalog().periodLists[zone.periodListIndex] : [];
+}
+
+/**
+ * Returns the period of `tz` that contains `instantMs` or is nearest to it, or
+ * null for a zone outside the catalog.
+ */
+export function findZonePeriod(tz, instantMs) {
+  const periods = listZonePeriods(tz);
+  const lastPeriod = periods[periods.length - 1] ?? null;
+  return periods.find(period => instantMs < period.untilMs) ?? lastPeriod;
 }

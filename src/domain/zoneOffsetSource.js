@@ -4,9 +4,11 @@ import { DAY_MS, MINUTE_MS } from './calendar';
 import { memoize } from './memoize';
 import { parseOffset } from './offsetText';
 import {
+  findZonePeriod,
   getCatalogRange,
   listEquivalentZoneIds,
   listZonePeriods,
+  resolveZoneId,
 } from './zoneCatalog';
 
 const COMPARISON_INTERVAL_MS = 30 * DAY_MS;
@@ -66,16 +68,10 @@ function createIntlSource(tz) {
   return formatter ? instantMs => readIntlOffset(formatter, instantMs) : null;
 }
 
-/** Outside the catalog's range, the nearest period applies. */
 function createCatalogSource(tz) {
-  const periods = listZonePeriods(tz);
-  if (periods.length === 0) {
-    return null;
-  }
-  const lastPeriod = periods[periods.length - 1];
-  return instantMs =>
-    (periods.find(period => instantMs < period.untilMs) ?? lastPeriod)
-      .offsetMin;
+  return resolveZoneId(tz)
+    ? instantMs => findZonePeriod(tz, instantMs).offsetMin
+    : null;
 }
 
 /**
