@@ -1,0 +1,53 @@
+// Package place imports GeoNames dumps into PostgreSQL and searches them by name.
+package place
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// Place is a search result.
+type Place struct {
+	// ID depends only on the GeoNames id, so it is the same in every import and deployment.
+	ID         uuid.UUID
+	Name       string
+	Address    string
+	Lat        float64
+	Lon        float64
+	ProviderID string
+	// TimeZone is an IANA zone id, or empty when it is unknown.
+	TimeZone string
+}
+
+// Coordinates is a WGS 84 position in degrees.
+type Coordinates struct {
+	Lat float64
+	Lon float64
+}
+
+func (c Coordinates) isValid() bool {
+	return c.Lat >= -90 && c.Lat <= 90 && c.Lon >= -180 && c.Lon <= 180
+}
+
+// Store imports and searches places.
+type Store struct {
+	db *gorm.DB
+}
+
+// NewStore returns a Store on the migrated database db.
+func NewStore(db *gorm.DB) *Store {
+	return &Store{db: db}
+}
+
+// IsEmpty reports whether no import has completed.
+func (s *Store) IsEmpty(ctx context.Context) (bool, error) {
+	var isEmpty bool
+	err := s.db.WithContext(ctx).Raw("SELECT NOT EXISTS (SELECT FROM features)").Scan(&isEmpty).Error
+	if err != nil {
+		return false, fmt.Errorf("check for imported places: %w", err)
+	}
+	return isEmpty, nil
+}

@@ -1,0 +1,99 @@
+package place
+
+import (
+	"slices"
+	"strings"
+)
+
+// prefixSuffix makes the preceding lexeme of a tsquery match as a prefix.
+const prefixSuffix = ":*"
+
+// tokenMatcher returns the tsquery operands, any of which matches the token at index in space.
+type tokenMatcher func(space namespace, tokens []string, index int) []string
+
+// matchAsTyped matches each spelling of a token, and the last token as a prefix too.
+func matchAsTyped(space namespace, tokens []string, index int) []string {
+	operands := formatLexemes(space, slices.Concat(listSpellings(tokens[index:index+1])...))
+	if index == len(tokens)-1 {
+		operands[0] += prefixSuffix
+	}
+	return operands
+}
+
+// matchWithTypo extends matchAsTyped by the single edits of a token.
+func matchWithTypo(space namespace, tokens []string, index int) []string {
+	return append(matchAsTyped(space, tokens, index), formatLexemes(space, listSingleEdits(tokens[index]))...)
+}
+
+// buildMatchQuery matches a place that has every token in a name or in its address, and at least
+// one in a name.
+func buildMatchQuery(tokens []string, match tokenMatcher) string {
+	if len(tokens) == 1 {
+		return buildAllWordsQuery(tokens, match)
+	}
+	var anyWord, conditions []string
+	for index := range tokens {
+		words := match(wordNamespace, tokens, index)
+		anyWord = append(anyWord, words...)
+		conditions = append(conditions, joinWithOr(slices.Concat(
+			words, matchAsTyped(addressNamespace, tokens, index), matchCountries(tokens, index))))
+	}
+	return joinWithAnd(append(conditions, joinWithOr(anyWord)))
+}
+
+// matchCountries returns the lexemes of the countries that a run of tokens including index names.
+func matchCountries(tokens []string, index int) []string {
+	var lexemes []string
+	for start := range index + 1 {
+		for end := index + 1; end <= len(tokens); end++ {
+			if countryCode, ok := findCountryCode(tokens[start:end]); ok {
+				lexemes = append(lexemes, formatCountryLexeme(countryCode))
+			}
+		}
+	}
+	return lexemes
+}
+
+// buildAllWordsQuery matches a place that has every token in a name.
+func buildAllWordsQuery(tokens []string, match tokenMatcher) string {
+	conditions := make([]string, len(tokens))
+	for index := range tokens {
+		conditions[index] = joinWithOr(match(wordNamespace, tokens, index))
+	}
+	return joinWithAnd(conditions)
+}
+
+// buildExactNameQuery matches a place with a name that equals the first tokens. The remaining
+// tokens can be its address, as in "paris texas".
+func buildExactNameQuery(tokens []string) string {
+	var names []string
+	for _, spelling := range listSpellings(tokens) {
+		for index := range spelling {
+			names = append(names, strings.Join(spelling[:index+1], ""))
+		}
+	}
+	return joinWithOr(formatLexemes(nameNamespace, names))
+}
+
+// buildCorrectedNameQuery extends buildExactNameQuery by the names that are one edit from tokens.
+func buildCorrectedNameQuery(tokens []string) string {
+	edits := formatLexemes(nameNamespace, listSingleEdits(strings.Join(tokens, "")))
+	return joinWithOr(append(edits, buildExactNameQuery(tokens)))
+}
+
+// buildNamePrefixQuery matches a place with a name that starts with tokens, ignoring spaces.
+func buildNamePrefixQuery(tokens []string) string {
+	var operands []string
+	for _, spelling := range listSpellings(tokens) {
+		operands = append(operands, formatLexeme(nameNamespace, strings.Join(spelling, ""))+prefixSuffix)
+	}
+	return joinWithOr(operands)
+}
+
+func joinWithOr(operands []string) string {
+	return "(" + strings.Join(operands, " | ") + ")"
+}
+
+func joinWithAnd(operands []string) string {
+	return "(" + strings.Join(operands, " & ") + ")"
+}

@@ -1,0 +1,85 @@
+-- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+CREATE FUNCTION compute_distance_km(lat1 float8, lon1 float8, lat2 float8, lon2 float8)
+RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
+-- The spherical law of cosines. Rounding can move the cosine out of the domain of acos.
+RETURN 6371 * acos(greatest(-1, least(1,
+    sind(lat1) * sind(lat2) + cosd(lat1) * cosd(lat2) * cosd(lon2 - lon1))));
+
+CREATE TYPE feature_kind AS ENUM ('country', 'region', 'city', 'district', 'airport', 'station', 'landmark');
+
+-- The imported GeoNames rows. internal/place/lexemes.go defines the format of the lexemes.
+CREATE TABLE features (
+    geoname_id bigint PRIMARY KEY,
+    lat float8 NOT NULL,
+    lon float8 NOT NULL,
+    population bigint NOT NULL,
+    -- On the scale of log10(population).
+    importance float8 NOT NULL,
+    kind feature_kind NOT NULL,
+    name text NOT NULL,
+    normalized_name text NOT NULL,
+    country_code text NOT NULL,
+    region_code text NOT NULL,
+    time_zone text NOT NULL,
+    -- The lexemes of every name and code of the feature, and of its country.
+    lexemes tsvector NOT NULL,
+    -- The lexemes of the primary name only.
+    name_lexemes tsvector NOT NULL,
+    -- The lexemes that a city or region adds to the places within it.
+    address_lexemes tsvector NOT NULL
+);
+
+CREATE INDEX features_city_index ON features (country_code, region_code, lat) WHERE kind = 'city';
+
+-- The features with their addresses. An address refers to other features, which can be imported
+-- in any order and from several files, so every import ends by refreshing this view.
+CREATE MATERIALIZED VIEW places AS
+SELECT
+    feature.geoname_id,
+    feature.lat,
+    feature.lon,
+    feature.importance,
+    feature.importance >= 4 AS is_major,
+    feature.name,
+    feature.normalized_name,
+    coalesce(city.name, '') AS city_name,
+    coalesce(region.name, '') AS region_name,
+    feature.country_code,
+    feature.time_zone,
+    feature.name_lexemes,
+    feature.lexemes || coalesce(city.address_lexemes, '') || coalesce(region.address_lexemes, '') AS lexemes
+FROM features AS feature
+LEFT JOIN (
+    SELECT DISTINCT ON (country_code, region_code) country_code, region_code, name, address_lexemes
+    FROM features
+    WHERE kind = 'region' AND region_code <> ''
+    ORDER BY country_code, region_code, geoname_id
+) AS region USING (country_code, region_code)
+-- GeoNames does not state the city of an airport, station or landmark. A gravity model selects
+-- one in the same region, so a large city outweighs its suburbs.
+LEFT JOIN LATERAL (
+    SELECT candidate.name, candidate.address_lexemes
+    FROM features AS candidate,
+        compute_distance_km(feature.lat, feature.lon, candidate.lat, candidate.lon) AS distance_km
+    WHERE feature.kind IN ('district', 'airport', 'station', 'landmark')
+        AND candidate.kind = 'city'
+        AND candidate.country_code = feature.country_code
+        AND candidate.region_code = feature.region_code
+        AND candidate.lat BETWEEN feature.lat - 0.5 AND feature.lat + 0.5
+        AND distance_km <= 50
+    ORDER BY (candidate.population + 1) / greatest(distance_km, 3) ^ 2 DESC, candidate.geoname_id
+    LIMIT 1
+) AS city ON true;
+
+CREATE UNIQUE INDEX places_geoname_id_index ON places (geoname_id);
+CREATE INDEX places_lexemes_index ON places USING gin (lexemes);
+CREATE INDEX places_major_lexemes_index ON places USING gin (lexemes) WHERE is_major;
+CREATE INDEX places_trigram_index ON places USING gin (normalized_name gin_trgm_ops);
+
+-- +goose Down
+DROP MATERIALIZED VIEW places;
+DROP TABLE features;
+DROP TYPE feature_kind;
+DROP FUNCTION compute_distance_km;
