@@ -18,7 +18,8 @@ function Band({ shift, cells }) {
   const { colors } = useTheme();
   const { formatHour } = useFormatters();
   // The first and last cells show only as far as `shift` moves them in.
-  const cellPercent = 100 / (cells.length - 2);
+  const visibleCount = cells.length - 2;
+  const cellPercent = 100 / visibleCount;
   const position = {
     width: `${cells.length * cellPercent}%`,
     left: `${(shift - 1) * cellPercent}%`,
@@ -31,13 +32,15 @@ function Band({ shift, cells }) {
           const { foreground, background } = isDue
             ? DUE_TONE
             : CELL_TONES[kind];
+          // A clipped 15 would read as 5.
+          const isClipped = index + shift < 1 || index + shift > visibleCount;
           return (
             <View
               key={index}
               style={[styles.cell, { backgroundColor: colors[background] }]}
             >
               <Text variant="badge" color={foreground} allowFontScaling={false}>
-                {formatHour(hour)}
+                {isClipped ? '' : formatHour(hour)}
               </Text>
             </View>
           );

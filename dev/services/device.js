@@ -1,0 +1,37 @@
+import { createClock } from '../../src/adapters/clock';
+import { getRegionFirstWeekday } from '../../src/adapters/firstWeekday';
+import { version } from '../../package.json';
+
+function parseLocale(languageTag) {
+  const { language, script, region } = new Intl.Locale(languageTag).maximize();
+  return {
+    languageTag,
+    languageCode: language,
+    scriptCode: script,
+    countryCode: region,
+  };
+}
+
+/** Returns the `clock`, `device` and `network` services of `simulator`. */
+export function createDeviceServices({ getState, getNowMs, watchField }) {
+  return {
+    clock: { ...createClock(), getNowMs },
+    device: {
+      getTimeZone: () => getState().zone,
+      getLocales: () => [parseLocale(getState().locale)],
+      getColorScheme: () => getState().colorScheme,
+      uses24HourClock: () => getState().uses24HourClock,
+      getFirstWeekday: () =>
+        getRegionFirstWeekday(parseLocale(getState().locale).countryCode),
+      getPlatform: () => getState().platform,
+      getAppVersion: () => version,
+      getModel: () => 'Preview',
+      isInForeground: () => getState().isInForeground,
+      onForegroundChange: handler => watchField('isInForeground', handler),
+    },
+    network: {
+      isConnected: async () => getState().isConnected,
+      onConnectionChange: handler => watchField('isConnected', handler),
+    },
+  };
+}
