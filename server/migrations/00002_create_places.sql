@@ -5,7 +5,8 @@ CREATE FUNCTION compute_distance_km(lat1 float8, lon1 float8, lat2 float8, lon2 
 RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 -- The spherical law of cosines. Rounding can move the cosine out of the domain of acos.
 RETURN 6371 * acos(greatest(-1, least(1,
-    sind(lat1) * sind(lat2) + cosd(lat1) * cosd(lat2) * cosd(lon2 - lon1))));
+    sin(radians(lat1)) * sin(radians(lat2))
+    + cos(radians(lat1)) * cos(radians(lat2)) * cos(radians(lon2 - lon1)))));
 
 CREATE TYPE feature_kind AS ENUM ('country', 'region', 'city', 'district', 'airport', 'station', 'landmark');
 
@@ -31,7 +32,7 @@ CREATE TABLE features (
     address_lexemes tsvector NOT NULL
 );
 
-CREATE INDEX features_city_index ON features (country_code, region_code, lat) WHERE kind = 'city';
+CREATE INDEX features_city_index ON features (country_code, region_code, lat, lon) WHERE kind = 'city';
 
 -- The features with their addresses. An address refers to other features, which can be imported
 -- in any order and from several files, so every import ends by refreshing this view.
@@ -60,18 +61,30 @@ LEFT JOIN (
 -- GeoNames does not state the city of an airport, station or landmark. A gravity model selects
 -- one in the same region, so a large city outweighs its suburbs.
 LEFT JOIN LATERAL (
-    SELECT candidate.name, candidate.address_lexemes
-    FROM features AS candidate,
-        compute_distance_km(feature.lat, feature.lon, candidate.lat, candidate.lon) AS distance_km
+    SELECT name, address_lexemes
+    FROM (
+        SELECT *, population / greatest(compute_distance_km(feature.lat, feature.lon, lat, lon), 3) ^ 2 AS gravity
+        FROM features
+        WHERE kind = 'city'
+            AND country_code = feature.country_code
+            AND region_code = feature.region_code
+            AND lat BETWEEN feature.lat - 0.4 AND feature.lat + 0.4
+            AND lon BETWEEN feature.lon - 0.6 AND feature.lon + 0.6
+    ) AS candidate
     WHERE feature.kind IN ('district', 'airport', 'station', 'landmark')
-        AND candidate.kind = 'city'
+        AND gravity >= 100 -- 10,000 inhabitants at 10 km.
+    ORDER BY gravity DESC, geoname_id
+    LIMIT 1
+) AS city ON true
+-- A region that is named after its dominant city, such as Geneva, would only repeat that city.
+WHERE feature.kind <> 'region' OR NOT EXISTS (
+    SELECT FROM features AS candidate
+    WHERE candidate.kind = 'city'
         AND candidate.country_code = feature.country_code
         AND candidate.region_code = feature.region_code
-        AND candidate.lat BETWEEN feature.lat - 0.5 AND feature.lat + 0.5
-        AND distance_km <= 50
-    ORDER BY (candidate.population + 1) / greatest(distance_km, 3) ^ 2 DESC, candidate.geoname_id
-    LIMIT 1
-) AS city ON true;
+        AND candidate.population > feature.population / 10
+        AND tsvector_to_array(candidate.lexemes) @> tsvector_to_array(feature.name_lexemes)
+);
 
 CREATE UNIQUE INDEX places_geoname_id_index ON places (geoname_id);
 CREATE INDEX places_lexemes_index ON places USING gin (lexemes);

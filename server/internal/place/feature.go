@@ -28,10 +28,10 @@ var (
 
 // Importance is on the scale of log10(population), so 1 equals a tenfold population.
 const (
-	nationalCapitalBonus = 1
-	regionalCapitalBonus = 0.3
-	// A country or region ranks below a large city of the same name, such as São Paulo.
-	areaPenalty       = 0.7
+	nationalCapitalBonus = 0.6
+	regionalCapitalBonus = 0.2
+	// A country or region ranks below a large city of the same name, such as Washington.
+	areaPenalty       = 0.5
 	maxAreaImportance = 5.6
 	// The importance of a feature without inhabitants grows with its count of alternate names.
 	airportBaseImportance  = 3
@@ -59,6 +59,7 @@ type feature struct {
 }
 
 func newFeature(row geoNamesRow, kind featureKind) feature {
+	nameLexemes := listPrimaryNameLexemes(row.name, kind)
 	return feature{
 		GeonameID:      row.id,
 		Lat:            row.coordinates.Lat,
@@ -71,8 +72,8 @@ func newFeature(row geoNamesRow, kind featureKind) feature {
 		CountryCode:    row.countryCode,
 		RegionCode:     row.regionCode,
 		TimeZone:       row.timeZone,
-		Lexemes:        formatVector(listFeatureLexemes(row, kind)),
-		NameLexemes:    formatVector(listNameLexemes(row.name)),
+		Lexemes:        formatVector(slices.Concat(nameLexemes, listSecondaryLexemes(row, kind))),
+		NameLexemes:    formatVector(nameLexemes),
 		AddressLexemes: formatVector(listAddressLexemes(row.name)),
 	}
 }

@@ -68,6 +68,18 @@ func listAddressLexemes(name string) []string {
 	return formatLexemes(addressNamespace, slices.Concat(listSpellings(tokenizeText(name))...))
 }
 
+// listPrimaryNameLexemes also makes the trailing words of an airport a name, because people omit
+// the leading city: "Heathrow Airport" for "London Heathrow Airport".
+func listPrimaryNameLexemes(name string, kind featureKind) []string {
+	lexemes := listNameLexemes(name)
+	if kind == kindAirport {
+		for tokens := tokenizeText(name); len(tokens) > 2; tokens = tokens[1:] {
+			lexemes = append(lexemes, formatLexeme(nameNamespace, strings.Join(tokens[1:], "")))
+		}
+	}
+	return lexemes
+}
+
 func listAlternateNameLexemes(name string, kind featureKind) []string {
 	switch {
 	case transliterationPattern.MatchString(name):
@@ -82,9 +94,9 @@ func listAlternateNameLexemes(name string, kind featureKind) []string {
 	}
 }
 
-// listFeatureLexemes returns the lexemes of row that do not depend on other rows.
-func listFeatureLexemes(row geoNamesRow, kind featureKind) []string {
-	lexemes := listNameLexemes(row.name)
+// listSecondaryLexemes returns the lexemes of the alternate names, region code and country of row.
+func listSecondaryLexemes(row geoNamesRow, kind featureKind) []string {
+	var lexemes []string
 	for _, name := range row.alternateNames {
 		lexemes = append(lexemes, listAlternateNameLexemes(name, kind)...)
 	}

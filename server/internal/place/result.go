@@ -26,8 +26,8 @@ type candidate struct {
 	TimeZone    string
 }
 
-// buildResults keeps the order of candidates. Of several with the same name and address, such as
-// the city and the state of Berlin, it keeps the first.
+// buildResults keeps the order of candidates. Of several with the same name and address, which a
+// user cannot distinguish, it keeps the first.
 func buildResults(candidates []candidate, languageTag string) []Place {
 	results := []Place{}
 	for _, candidate := range candidates {

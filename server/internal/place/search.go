@@ -19,18 +19,20 @@ const (
 	minSelectiveQuerySize = 4
 	// Each letter adds about 50 edits to the tsquery of the typo strategy.
 	maxCorrectableQuerySize = 32
-	minTrigramSimilarity    = 0.45
+	minTrigramSimilarity    = 0.4
 )
 
 // Bonuses are added to the importance of a place, so 1 outweighs a tenfold population.
 const (
-	exactNameBonus     = 2.5
-	namePrefixBonus    = 1.0
-	primaryNameBonus   = 0.7
-	lowercaseCodeBonus = 1.0
-	uppercaseCodeBonus = 5.0
-	similarityWeight   = 8.0
-	maxProximityBonus  = 4.0
+	exactPrimaryNameBonus    = 3.5
+	exactAlternateNameBonus  = 2.5
+	primaryNamePrefixBonus   = 2.0
+	primaryNameWordsBonus    = 1.3
+	alternateNamePrefixBonus = 0.5
+	lowercaseCodeBonus       = 1.0
+	uppercaseCodeBonus       = 5.0
+	similarityWeight         = 8.0
+	maxProximityBonus        = 4.0
 	// The distance at which the proximity bonus is halved.
 	proximityRadiusKm = 250.0
 )
@@ -90,10 +92,10 @@ func buildLiteralStrategy(text string, tokens []string) strategy {
 	exactName, namePrefix := buildExactNameQuery(tokens), buildNamePrefixQuery(tokens)
 	match := joinWithOr([]string{buildMatchQuery(tokens, matchAsTyped), namePrefix})
 
-	filter := gorm.Expr("lexemes @@ ?", match)
+	filter := buildLexemeFilter(match)
 	if len(compactText) < minSelectiveQuerySize {
-		filter = gorm.Expr("(is_major AND lexemes @@ ?) OR lexemes @@ ?",
-			match, formatLexeme(nameNamespace, compactText))
+		filter = gorm.Expr("(is_major AND ?) OR ?",
+			filter, buildLexemeFilter(formatLexeme(nameNamespace, compactText)))
 	}
 	codeBonus := lowercaseCodeBonus
 	if iataCodePattern.MatchString(strings.TrimSpace(text)) {
@@ -101,11 +103,13 @@ func buildLiteralStrategy(text string, tokens []string) strategy {
 	}
 	return strategy{
 		filter: filter,
-		bonus: gorm.Expr("greatest(?, ?) + ? + ?",
-			buildMatchBonus("lexemes", exactName, exactNameBonus),
-			buildMatchBonus("lexemes", namePrefix, namePrefixBonus),
-			buildMatchBonus("lexemes", formatLexeme(codeNamespace, compactText), codeBonus),
-			buildMatchBonus("name_lexemes", buildAllWordsQuery(tokens, matchAsTyped), primaryNameBonus)),
+		bonus: gorm.Expr("coalesce(?, ?, ?, ?, ?, 0) + coalesce(?, 0)",
+			buildMatchBonus("name_lexemes", exactName, exactPrimaryNameBonus),
+			buildMatchBonus("lexemes", exactName, exactAlternateNameBonus),
+			buildMatchBonus("name_lexemes", namePrefix, primaryNamePrefixBonus),
+			buildMatchBonus("name_lexemes", buildAllWordsQuery(tokens, matchAsTyped), primaryNameWordsBonus),
+			buildMatchBonus("lexemes", namePrefix, alternateNamePrefixBonus),
+			buildMatchBonus("lexemes", formatLexeme(codeNamespace, compactText), codeBonus)),
 	}
 }
 
@@ -117,10 +121,10 @@ func buildTypoStrategy(_ string, tokens []string) strategy {
 	}
 	correctedName := buildCorrectedNameQuery(tokens)
 	return strategy{
-		filter: gorm.Expr("is_major AND lexemes @@ ?", buildMatchQuery(tokens, matchWithTypo)),
-		bonus: gorm.Expr("? + ?",
-			buildMatchBonus("lexemes", correctedName, exactNameBonus),
-			buildMatchBonus("name_lexemes", correctedName, primaryNameBonus)),
+		filter: gorm.Expr("is_major AND ?", buildLexemeFilter(buildMatchQuery(tokens, matchWithTypo))),
+		bonus: gorm.Expr("coalesce(?, ?, 0)",
+			buildMatchBonus("name_lexemes", correctedName, exactPrimaryNameBonus),
+			buildMatchBonus("lexemes", correctedName, exactAlternateNameBonus)),
 	}
 }
 
@@ -135,8 +139,15 @@ func buildSimilarityStrategy(_ string, tokens []string) strategy {
 	}
 }
 
+// buildLexemeFilter hides tsquery from the planner in a subquery. The planner overestimates the
+// matches of a long disjunction and would scan the whole view, which is about 100 times slower.
+func buildLexemeFilter(tsquery string) clause.Expr {
+	return gorm.Expr("lexemes @@ (SELECT CAST(? AS tsquery))", tsquery)
+}
+
+// buildMatchBonus evaluates to bonus if column matches tsquery, and to NULL otherwise.
 func buildMatchBonus(column, tsquery string, bonus float64) clause.Expr {
-	return gorm.Expr("CASE WHEN ? @@ ? THEN CAST(? AS float8) ELSE 0 END", clause.Column{Name: column}, tsquery, bonus)
+	return gorm.Expr("CASE WHEN ? @@ ? THEN CAST(? AS float8) END", clause.Column{Name: column}, tsquery, bonus)
 }
 
 func buildProximityBonus(near *Coordinates) clause.Expr {

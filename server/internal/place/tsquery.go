@@ -31,27 +31,32 @@ func buildMatchQuery(tokens []string, match tokenMatcher) string {
 	if len(tokens) == 1 {
 		return buildAllWordsQuery(tokens, match)
 	}
+	countries := matchCountries(tokens)
 	var anyWord, conditions []string
 	for index := range tokens {
 		words := match(wordNamespace, tokens, index)
 		anyWord = append(anyWord, words...)
 		conditions = append(conditions, joinWithOr(slices.Concat(
-			words, matchAsTyped(addressNamespace, tokens, index), matchCountries(tokens, index))))
+			words, matchAsTyped(addressNamespace, tokens, index), countries[index])))
 	}
 	return joinWithAnd(append(conditions, joinWithOr(anyWord)))
 }
 
-// matchCountries returns the lexemes of the countries that a run of tokens including index names.
-func matchCountries(tokens []string, index int) []string {
-	var lexemes []string
-	for start := range index + 1 {
-		for end := index + 1; end <= len(tokens); end++ {
-			if countryCode, ok := findCountryCode(tokens[start:end]); ok {
-				lexemes = append(lexemes, formatCountryLexeme(countryCode))
+// matchCountries returns, for each token, the lexemes of the countries that it names alone or
+// together with adjacent tokens.
+func matchCountries(tokens []string) [][]string {
+	lexemesByToken := make([][]string, len(tokens))
+	for start := range tokens {
+		for end := start + 1; end <= len(tokens); end++ {
+			isPrefix := end == len(tokens)
+			for _, countryCode := range findCountryCodes(strings.Join(tokens[start:end], ""), isPrefix) {
+				for index := start; index < end; index++ {
+					lexemesByToken[index] = append(lexemesByToken[index], formatCountryLexeme(countryCode))
+				}
 			}
 		}
 	}
-	return lexemes
+	return lexemesByToken
 }
 
 // buildAllWordsQuery matches a place that has every token in a name.
