@@ -8,7 +8,10 @@ const { PNG } = require('pngjs');
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 const IOS_DIRECTORY = 'ios/Zonebell/Images.xcassets';
-const SOURCE_SVG = fs.readFileSync(path.join(ROOT_DIRECTORY, 'assets/icon.svg'), 'utf8');
+const SOURCE_SVG = fs.readFileSync(
+  path.join(ROOT_DIRECTORY, 'assets/icon.svg'),
+  'utf8',
+);
 
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const IOS_SCALES = [2, 3];

@@ -1,3 +1,4 @@
+import { renderWithProviders } from '../../test/nativeModules/renderWithProviders';
 import { startProcess } from '../../test/nativeModules/startProcess';
 
 function loadPlaceMap(platform, hasMapsKey) {
@@ -15,9 +16,8 @@ it.each([
   ['android', true],
 ])('centers the map on the place on %s', async (platform, hasMapsKey) => {
   const PlaceMap = loadPlaceMap(platform, hasMapsKey);
-  const { render } = require('@testing-library/react-native/pure');
 
-  const screen = await render(
+  const screen = await renderWithProviders(
     <PlaceMap lat={35.68} lon={139.77} name="Tokyo Station" />,
   );
 

@@ -1,12 +1,13 @@
 import { NativeModules, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { useTheme } from 'react-native-paper';
+
+import { useTheme } from '../theme/useTheme';
 
 const SPAN_DEGREES = 0.02;
 
 /** A static map that fills its parent, so the screen around it still scrolls. */
 function PlaceMap({ lat, lon, name }) {
-  const { dark } = useTheme();
+  const { isDark } = useTheme();
   const coordinate = { latitude: lat, longitude: lon };
 
   return (
@@ -19,7 +20,7 @@ function PlaceMap({ lat, lon, name }) {
       <MapView
         liteMode
         toolbarEnabled={false}
-        userInterfaceStyle={dark ? 'dark' : 'light'}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
         region={{
           ...coordinate,
           latitudeDelta: SPAN_DEGREES,

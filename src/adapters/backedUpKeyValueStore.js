@@ -26,15 +26,13 @@ export function createBackedUpKeyValueStore() {
   }
 
   let backupInclusion;
-  async function includeAfterRead(result) {
-    backupInclusion ??= includeDatabaseInBackup();
-    await backupInclusion;
-    return result;
-  }
-
   return {
     ...store,
-    getAllKeys: () => store.getAllKeys().then(includeAfterRead),
-    getMany: keys => store.getMany(keys).then(includeAfterRead),
+    async getMany(keys) {
+      const values = await store.getMany(keys);
+      backupInclusion ??= includeDatabaseInBackup();
+      await backupInclusion;
+      return values;
+    },
   };
 }

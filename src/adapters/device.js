@@ -19,6 +19,8 @@ export function createDevice() {
     getFirstWeekday: () => getRegionFirstWeekday(getCountry()),
     getColorScheme: () =>
       Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+    // Applies to native views: pickers, the keyboard and system sheets.
+    setColorScheme: colorScheme => Appearance.setColorScheme(colorScheme),
     getPlatform: () => Platform.OS,
     getAppVersion: getVersion,
     getModel,

@@ -9,8 +9,11 @@ export const DATABASE_NAME = 'zonebell';
 export function createKeyValueStore() {
   const database = createAsyncStorage(DATABASE_NAME);
   return {
-    getAllKeys: () => database.getAllKeys(),
-    getMany: keys => database.getMany(keys),
+    async getMany(keys) {
+      // The native query returns no row for an absent key.
+      const values = await database.getMany(keys);
+      return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
+    },
     setMany: entries => database.setMany(entries),
   };
 }

@@ -4,7 +4,6 @@ export function createAsyncStorageModule() {
 
   return {
     entries,
-    getKeys: async () => [...entries.keys()],
     // The native query returns no row for an absent key.
     getValues: async (_databaseName, keys) =>
       keys
