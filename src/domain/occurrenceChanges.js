@@ -1,0 +1,83 @@
+/** Each function returns the changes that one user action makes. */
+import { MINUTE_MS } from './calendar';
+import { createOccurrenceRecord, UPCOMING_FIELDS } from './occurrenceRecord';
+import {
+  canRestore,
+  findNextOccurrence,
+  findOccurrence,
+  getLiveReminder,
+  isResolved,
+} from './occurrences';
+import { applyUserEdit, formatInstant } from './records';
+
+function editOccurrences(occurrences, fields, { nowMs, deviceZone }) {
+  return {
+    occurrences: occurrences.map(({ record, reminder, wallDate }) =>
+      applyUserEdit(
+        record ?? createOccurrenceRecord(reminder, wallDate, deviceZone),
+        fields,
+        nowMs,
+      ),
+    ),
+  };
+}
+
+function resolveOccurrences(occurrences, status, context) {
+  const resolvedAt = formatInstant(context.nowMs);
+  const fields = { status, resolvedAt, snoozedUntil: null };
+  return editOccurrences(occurrences, fields, context);
+}
+
+function listLiveOccurrences(records, targets, context) {
+  return targets
+    .map(target => findOccurrence(records, target, context))
+    .filter(occurrence => occurrence && !occurrence.record?.deleted);
+}
+
+function listUnresolvedOccurrences(records, targets, context) {
+  return listLiveOccurrences(records, targets, context).filter(
+    occurrence => !isResolved(occurrence),
+  );
+}
+
+export function planDone(records, target, context) {
+  const occurrences = listLiveOccurrences(records, [target], context).filter(
+    occurrence => occurrence.status !== 'done',
+  );
+  return resolveOccurrences(occurrences, 'done', context);
+}
+
+export function planDismissal(records, targets, context) {
+  const occurrences = listUnresolvedOccurrences(records, targets, context);
+  return resolveOccurrences(occurrences, 'dismissed', context);
+}
+
+export function planSkip(records, reminderId, context) {
+  const reminder = getLiveReminder(records, reminderId);
+  const next =
+    reminder?.recurrence && findNextOccurrence(records, reminder, context);
+  return next ? resolveOccurrences([next], 'skipped', context) : {};
+}
+
+export function planSnooze(records, { target, snoozeMin }, context) {
+  const occurrences = listUnresolvedOccurrences(records, [target], context);
+  const snoozedUntil = formatInstant(context.nowMs + snoozeMin * MINUTE_MS);
+  return editOccurrences(occurrences, { snoozedUntil }, context);
+}
+
+/** Resets a future occurrence that is skipped or done, so that it alerts. */
+export function planRestore(records, target, context) {
+  const occurrence = findOccurrence(records, target, context);
+  if (!occurrence || !canRestore(occurrence, context)) {
+    return {};
+  }
+  // The server empties the text of a tombstone.
+  const fields = { ...UPCOMING_FIELDS, titleSnapshot: occurrence.title };
+  return editOccurrences([occurrence], fields, context);
+}
+
+export function planOccurrenceDeletion(records, targets, context) {
+  const occurrences = listLiveOccurrences(records, targets, context);
+  const fields = { deleted: true, snoozedUntil: null };
+  return editOccurrences(occurrences, fields, context);
+}

@@ -1,0 +1,45 @@
+import { createOccurrenceId } from './occurrenceId';
+import { formatInstant } from './records';
+import { createRecordFilter } from './recordTable';
+import { getEffectiveZone } from './reminderSchedule';
+import { convertWallTimeToUtc } from './zones';
+
+/** The `updatedAt` of a generated occurrence, which any user action beats. */
+export const GENERATED_UPDATED_AT = formatInstant(0);
+
+/** The fields of an occurrence that is not due and that no action affects. */
+export const UPCOMING_FIELDS = Object.freeze({
+  status: 'upcoming',
+  snoozedUntil: null,
+  resolvedAt: null,
+  deleted: false,
+});
+
+export function createOccurrenceRecord(reminder, wallDate, deviceZone) {
+  const { wallTime } = reminder;
+  const tz = getEffectiveZone(reminder, deviceZone);
+  return {
+    id: createOccurrenceId(reminder, wallDate),
+    reminderId: reminder.id,
+    titleSnapshot: reminder.title,
+    dueUtc: formatInstant(convertWallTimeToUtc(wallDate, wallTime, tz)),
+    tz,
+    wallDate,
+    wallTime,
+    floating: reminder.floating,
+    ...UPCOMING_FIELDS,
+    updatedAt: GENERATED_UPDATED_AT,
+  };
+}
+
+export const listUpcomingRecords = createRecordFilter(
+  record => !record.deleted && record.status === 'upcoming',
+);
+
+export const listPendingRecords = createRecordFilter(
+  record => !record.deleted && record.status === 'pending',
+);
+
+export const listSnoozedRecords = createRecordFilter(
+  record => !record.deleted && record.snoozedUntil !== null,
+);
