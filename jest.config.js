@@ -14,6 +14,11 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  setupFilesAfterEnv: ['./test/setupAfterEnv.js'],
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  },
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testTimeout: 60000,
   moduleNameMapper: {

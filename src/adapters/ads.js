@@ -1,0 +1,4 @@
+// TODO: show the Premium banner.
+export function createAds() {
+  return { showBanner: () => null };
+}

@@ -1,0 +1,4 @@
+// TODO: read the build setting.
+export function getApiUrl() {
+  return '';
+}

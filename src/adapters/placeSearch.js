@@ -1,0 +1,4 @@
+// TODO: call the server.
+export function createPlaceSearch() {
+  return {};
+}

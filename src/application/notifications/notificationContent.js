@@ -1,0 +1,98 @@
+import { getTarget } from '../../domain/occurrences';
+import { getZoneCity } from '../../domain/zoneCatalog';
+import { convertUtcToWallTime, getZoneAbbreviation } from '../../domain/zones';
+import { createFormatters } from '../../i18n/formatters';
+import { getTranslator } from '../../i18n/i18n';
+
+/**
+ * @typedef {{ language: string, uses24HourClock: boolean, deviceZone: string }} Presentation
+ */
+
+/** The names of the notification channels and buttons. */
+export function getNotifierLabels(language) {
+  const t = getTranslator(language);
+  return {
+    dueChannel: t('notification.dueChannel'),
+    earlyChannel: t('notification.earlyChannel'),
+    snooze: t('common.snooze'),
+    dismiss: t('common.dismiss'),
+    done: t('notification.done'),
+  };
+}
+
+/** A string that changes whenever the notification built from `alert` does. */
+export function getContentKey(alert, presentation) {
+  const { fireAtMs, badgeCount, occurrence } = alert;
+  const { title, dueMs, reminder } = occurrence ?? {};
+  return JSON.stringify([
+    [fireAtMs, badgeCount, title, dueMs, reminder?.autoDismiss],
+    presentation,
+  ]);
+}
+
+/**
+ * @param {Presentation} presentation
+ * @returns A function that turns an alert or a refill into a notification.
+ */
+export function createNotificationBuilder(presentation) {
+  const { language, deviceZone } = presentation;
+  const t = getTranslator(language);
+  const { formatRelativeTime, formatTime, formatWeekday } =
+    createFormatters(presentation);
+
+  function formatZoneTime(dueMs, tz) {
+    const { date, time } = convertUtcToWallTime(dueMs, tz);
+    return t('notification.zoneTime', {
+      weekday: formatWeekday(date),
+      time: formatTime(time),
+      abbreviation: getZoneAbbreviation(tz, dueMs),
+      city: getZoneCity(tz, language),
+    });
+  }
+
+  // The text cannot change after scheduling, so it never says "local".
+  function formatTimes({ dueMs, tz, floating }) {
+    if (floating) {
+      return formatTime(convertUtcToWallTime(dueMs, tz).time);
+    }
+    const target = formatZoneTime(dueMs, tz);
+    if (tz === deviceZone) {
+      return target;
+    }
+    const local = formatZoneTime(dueMs, deviceZone);
+    return t('notification.timePair', { target, local });
+  }
+
+  function formatBody({ kind, fireAtMs, occurrence }) {
+    const times = formatTimes(occurrence);
+    if (kind === 'early') {
+      const relativeTime = formatRelativeTime(occurrence.dueMs, fireAtMs);
+      return t('notification.body.early', { times, relativeTime });
+    }
+    return kind === 'due' ? times : t(`notification.body.${kind}`, { times });
+  }
+
+  function listActions({ kind, occurrence }) {
+    if (kind === 'refill') {
+      return [];
+    }
+    return occurrence.reminder.autoDismiss
+      ? ['snooze', 'dismiss']
+      : ['snooze', 'dismiss', 'done'];
+  }
+
+  return function buildNotification(alert) {
+    const { id, kind, fireAtMs, badgeCount = null, occurrence } = alert;
+    return {
+      id,
+      kind,
+      fireAtMs,
+      badgeCount,
+      title: occurrence ? occurrence.title : t('notification.refillTitle'),
+      body: occurrence ? formatBody(alert) : t('notification.refillBody'),
+      actions: listActions(alert),
+      floating: (kind === 'due' || kind === 'early') && occurrence.floating,
+      target: occurrence && getTarget(occurrence),
+    };
+  };
+}

@@ -1,0 +1,4 @@
+// TODO: check the entitlement with the store.
+export function checkEntitlement() {
+  return async () => {};
+}

@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectFormatters } from '../application/selectors';
+
+export function useFormatters() {
+  return useSelector(selectFormatters);
+}

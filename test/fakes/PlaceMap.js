@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function FakePlaceMap(props) {
+  return <View testID="place-map" {...props} />;
+}

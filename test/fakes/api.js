@@ -1,0 +1,4 @@
+// TODO: answer push and pull from memory.
+export function createFakeApi() {
+  return {};
+}

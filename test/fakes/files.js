@@ -1,0 +1,20 @@
+export function createFakeFiles() {
+  /** `pickedText` is the file that the picker returns; null cancels. */
+  const state = { sharedFiles: [], pickedText: null };
+  return {
+    async shareJson(fileName, text) {
+      state.sharedFiles.push({ fileName, text });
+      return true;
+    },
+    async pickFile() {
+      const text = state.pickedText;
+      if (text === null) {
+        return null;
+      }
+      const byteCount = new TextEncoder().encode(text).length;
+      return { name: 'backup.json', byteCount, readText: async () => text };
+    },
+
+    state,
+  };
+}

@@ -1,0 +1,3 @@
+export function createFakePlaceSearch() {
+  return { searchPlaces: async () => [] };
+}
