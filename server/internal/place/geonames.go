@@ -165,7 +165,7 @@ func parseCoordinates(latText, lonText string) (Coordinates, error) {
 		return Coordinates{}, fmt.Errorf(
 			"latitude and longitude are %.40q and %.40q, expected decimal degrees", latText, lonText)
 	}
-	return coordinates, nil
+	return coordinates.round(), nil
 }
 
 // parseAlternateNames includes the ASCII name, which can be another spelling ("Koeln" for "Köln").

@@ -4,6 +4,7 @@ package place
 import (
 	"context"
 	"fmt"
+	"math"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -30,6 +31,13 @@ type Coordinates struct {
 
 func (c Coordinates) isValid() bool {
 	return c.Lat >= -90 && c.Lat <= 90 && c.Lon >= -180 && c.Lon <= 180
+}
+
+// round limits c to seven decimals, about a centimeter. PostgreSQL raises an underflow error when
+// it computes a distance from a value such as 1e-323.
+func (c Coordinates) round() Coordinates {
+	const scale = 1e7
+	return Coordinates{Lat: math.Round(c.Lat*scale) / scale, Lon: math.Round(c.Lon*scale) / scale}
 }
 
 // Store imports and searches places.

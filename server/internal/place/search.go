@@ -154,6 +154,7 @@ func buildProximityBonus(near *Coordinates) clause.Expr {
 	if near == nil {
 		return gorm.Expr("0")
 	}
+	origin := near.round()
 	return gorm.Expr("? / (1 + (compute_distance_km(lat, lon, ?, ?) / ?) ^ 2)",
-		maxProximityBonus, near.Lat, near.Lon, proximityRadiusKm)
+		maxProximityBonus, origin.Lat, origin.Lon, proximityRadiusKm)
 }
