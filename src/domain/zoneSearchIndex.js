@@ -130,7 +130,11 @@ function matchMisspelledName(term) {
     return [];
   }
   const initial = term[0];
-  const entries = scanEntries(`|${initial}`, MAX_FUZZY_CANDIDATE_COUNT);
+  // A shorter candidate cannot be within the threshold.
+  const minLength = term.length * (1 - FUSE_OPTIONS.threshold);
+  const entries = scanEntries(`|${initial}`, MAX_FUZZY_CANDIDATE_COUNT).filter(
+    entry => findTermWithPrefix(entry, initial).length >= minLength,
+  );
   const candidates = entries.map(entry => findTermWithPrefix(entry, initial));
   return new Fuse(candidates, FUSE_OPTIONS).search(term).map(result => {
     const entry = entries[result.refIndex];
