@@ -1,8 +1,10 @@
 import { recordsWritten } from '../src/application/recordsReducer';
 import { refreshSchedule } from '../src/application/refreshSchedule';
+import { saveReminder } from '../src/application/reminderThunks';
 import { selectRecords } from '../src/application/selectors';
 import { startApplication } from '../src/application/startApplication';
 import { formatInstant, listLiveRecords } from '../src/domain/records';
+import { buildDraft } from './builders';
 import { createFakeServices } from './createFakeServices';
 
 /** Resolves once all work that waits for no timer has finished. */
@@ -68,6 +70,12 @@ export function createPhone(options) {
       listLiveRecords(phone.select(selectRecords).occurrences).sort(
         (record, other) => record.dueUtc.localeCompare(other.dueUtc),
       ),
+
+    /** The live occurrence records as '2027-03-10 pending', oldest first. */
+    listHistory: () =>
+      phone
+        .listOccurrences()
+        .map(record => `${record.wallDate} ${record.status}`),
   };
   return phone;
 }
@@ -79,5 +87,12 @@ export async function launchPhone({ records, ...options } = {}) {
   if (records) {
     await phone.writeRecords(records);
   }
+  return phone;
+}
+
+/** A running phone on which the user has saved `buildDraft(draftFields)`. */
+export async function launchPhoneWithReminder(draftFields, options) {
+  const phone = await launchPhone(options);
+  await phone.dispatch(saveReminder(buildDraft(draftFields)));
   return phone;
 }

@@ -54,6 +54,8 @@ export function planSave(records, draft, context) {
   const tz = getEffectiveZone(draft, deviceZone);
   const fields = { ...draft, tz, deleted: false };
   if (previous && !previous.deleted && hasSameSchedule(previous, draft)) {
+    // The stored rule may have fields from a newer release.
+    fields.recurrence = previous.recurrence;
     return { reminders: [applyUserEdit(previous, fields, nowMs)] };
   }
 

@@ -17,6 +17,9 @@ export function createFakeDevice(overrides) {
     getTimeZone: () => state.zone,
     getLocales: () => state.locales,
     getColorScheme: () => state.colorScheme,
+    setColorScheme(colorScheme) {
+      state.appColorScheme = colorScheme;
+    },
     uses24HourClock: () => state.uses24HourClock,
     getFirstWeekday: () => state.firstWeekday,
     getPlatform: () => state.platform,
