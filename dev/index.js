@@ -43,7 +43,7 @@ async function startPhone() {
 
   async function loadRequestedSampleData() {
     if (simulator.getState().needsSampleData) {
-      await loadSampleData(store, simulator.getNowMs());
+      await store.dispatch(loadSampleData());
       simulator.setState({ needsSampleData: false });
     }
   }

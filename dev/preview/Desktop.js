@@ -96,7 +96,7 @@ export function Desktop() {
     <main className="desktop">
       <iframe
         title="Phone"
-        src={`/dev/${location.search}#phone`}
+        src={`/dev/${location.search}`}
         onLoad={event => setSimulator(event.target.contentWindow.simulator)}
       />
       {simulator && <Controls simulator={simulator} />}
