@@ -44,3 +44,11 @@ export async function submitDateTime(page, value) {
   await dialog.locator('input').fill(value);
   await dialog.getByRole('button').last().click();
 }
+
+/** Opens Detail from the first Schedule row of the reminder with `title`. */
+export function openReminder(page, title) {
+  return page
+    .getByRole('button', { name: `${title}, ` })
+    .first()
+    .click();
+}

@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RowGroup } from '../../components/RowGroup';
+import { SectionLabel } from '../../components/SectionLabel';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { getZoneAbbreviation } from '../../domain/zones';
+import { useDueTimeText } from '../../hooks/useDueTimeText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme/tokens';
+
+function OccurrenceRow({ occurrence, shiftMin }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { describeDueTime, formatLocalDate, formatZonedTime } =
+    useDueTimeText();
+  const { dueMs, tz, floating, status } = occurrence;
+  const isUpcoming = status === 'upcoming';
+
+  return (
+    <View
+      accessible
+      aria-label={`${describeDueTime(occurrence)}, ${t(`common.status.${status}`)}`}
+      style={styles.row}
+    >
+      <View style={[styles.group, styles.dateGroup]}>
+        <Text
+          color={isUpcoming ? 'onSurface' : 'onSurfaceVariant'}
+          style={!isUpcoming && styles.resolved}
+        >
+          {formatLocalDate(dueMs)}
+        </Text>
+        {isUpcoming ? null : <StatusPill status={status} />}
+        {isUpcoming && shiftMin !== 0 ? (
+          <StatusPill
+            tone="warning"
+            uppercase={false}
+            label={`${shiftMin > 0 ? '+' : '−'}${formatDuration(Math.abs(shiftMin))}`}
+          />
+        ) : null}
+      </View>
+      <View style={styles.group}>
+        {floating ? null : (
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+          >{`${formatZonedTime(dueMs, tz)} ${getZoneAbbreviation(tz, dueMs)}`}</Text>
+        )}
+        <Text
+          variant="timeSmall"
+          color={isUpcoming ? 'primary' : 'onSurfaceVariant'}
+        >
+          {formatZonedTime(dueMs)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function NextOccurrences({ detail }) {
+  const { t } = useTranslation();
+  const { reminder, occurrence, nextOccurrences, offsetChange } = detail;
+  const total = nextOccurrences.length;
+  const repeatsTimeCard =
+    !reminder.recurrence && nextOccurrences[0]?.id === occurrence?.id;
+
+  if (total === 0 || repeatsTimeCard) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel style={styles.label}>
+        {total === 1 ? t('schedule.nextUp') : t('detail.next', { total })}
+      </SectionLabel>
+      <RowGroup>
+        {nextOccurrences.map(next => (
+          <OccurrenceRow
+            key={next.id}
+            occurrence={next}
+            shiftMin={
+              offsetChange?.affectedDueTimes.includes(next.dueMs)
+                ? offsetChange.shiftMin
+                : 0
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingTop: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 9,
+  },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    minHeight: 22,
+    maxWidth: '100%',
+  },
+  dateGroup: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  resolved: { textDecorationLine: 'line-through' },
+});
