@@ -3,7 +3,6 @@ import { createFakeApi } from './fakes/api';
 import { createFakeBackgroundRefresh } from './fakes/backgroundRefresh';
 import { createFakeBilling } from './fakes/billing';
 import { createFakeClock } from './fakes/clock';
-import { FakeDateTimeDialog } from './fakes/DateTimeDialog';
 import { createFakeDevice } from './fakes/device';
 import { createFakeFiles } from './fakes/files';
 import { createFakeGeolocation } from './fakes/geolocation';
@@ -12,7 +11,6 @@ import { createFakeKeyValueStore } from './fakes/keyValueStore';
 import { createFakeLinks } from './fakes/links';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeNotifier } from './fakes/notifier';
-import { FakePlaceMap } from './fakes/PlaceMap';
 import { createFakePlaceSearch } from './fakes/placeSearch';
 import { createFakeSharing } from './fakes/sharing';
 
@@ -42,7 +40,5 @@ export function createFakeServices({
     notifier: createFakeNotifier(clock, notifierStatus),
     placeSearch: createFakePlaceSearch(),
     sharing: createFakeSharing(),
-    DateTimeDialog: FakeDateTimeDialog,
-    PlaceMap: FakePlaceMap,
   };
 }

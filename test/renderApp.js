@@ -6,6 +6,8 @@ import {
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
+import { FakeDateTimeDialog } from './fakes/DateTimeDialog';
+import { FakePlaceMap } from './fakes/PlaceMap';
 import { flushPromises, launchPhone } from './phone';
 
 // The bottom sheet makes Reanimated warn on every render under Jest.
@@ -21,9 +23,14 @@ export async function runInAct(task) {
 
 /** Renders the app for the current process of `phone`. */
 export async function renderPhone(phone) {
+  const services = {
+    DateTimeDialog: FakeDateTimeDialog,
+    PlaceMap: FakePlaceMap,
+    ...phone.services,
+  };
   await render(
     <SafeAreaProvider>
-      <App store={phone.store} services={phone.services} />
+      <App store={phone.store} services={services} />
     </SafeAreaProvider>,
   );
   await act(flushPromises);

@@ -45,14 +45,16 @@ export function TabNavigator() {
 
   return (
     <Tabs.Navigator
-      screenOptions={{
+      screenOptions={({ route }) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: route.params?.isTabBarHidden
+          ? styles.hiddenBar
+          : [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
-      }}
+      })}
     >
       <Tabs.Screen
         name="Schedule"
@@ -82,6 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  hiddenBar: { display: 'none' },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
   badge: {
     fontFamily: fontFamilies.bold,
