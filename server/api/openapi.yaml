@@ -245,6 +245,7 @@ components:
 
     Credentials:
       type: object
+      additionalProperties: false
       required: [syncKey]
       properties:
         syncKey:
@@ -268,14 +269,17 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Reminder' }
           x-go-type: '[]json.RawMessage'
+          x-go-type-skip-optional-pointer: true
         occurrences:
           type: array
           items: { $ref: '#/components/schemas/Occurrence' }
           x-go-type: '[]json.RawMessage'
+          x-go-type-skip-optional-pointer: true
         places:
           type: array
           items: { $ref: '#/components/schemas/Place' }
           x-go-type: '[]json.RawMessage'
+          x-go-type-skip-optional-pointer: true
 
     PushResponse:
       type: object

@@ -1,0 +1,83 @@
+package recordsync
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
+
+	"zonebell/server/api"
+	"zonebell/server/internal/account"
+)
+
+// Push stores, in one transaction, each of records that is later than its stored version, and
+// returns the rejections for those beyond the quota. The keys of records must be unique.
+func (s *Store) Push(ctx context.Context, accountID uuid.UUID, records []Record) ([]api.RejectedRecord, error) {
+	var rejections []api.RejectedRecord
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		liveCount, err := lockAccount(tx, accountID)
+		if err != nil {
+			return err
+		}
+		if freeCount := s.quota - liveCount; len(records) > freeCount {
+			storedVersions, err := selectVersions(tx, accountID, records)
+			if err != nil {
+				return err
+			}
+			records, rejections = s.applyQuota(records, storedVersions, freeCount)
+		}
+		return upsertRecords(tx, accountID, records)
+	})
+	if err != nil {
+		return nil, fmt.Errorf("push records: %w", err)
+	}
+	return rejections, nil
+}
+
+// lockAccount locks the account's row until tx ends and returns its number of live records.
+func lockAccount(tx *gorm.DB, accountID uuid.UUID) (int, error) {
+	var isDeleted bool
+	var liveCount int
+	err := tx.Raw(LockAccountSQL, accountID).Row().Scan(&isDeleted, &liveCount)
+	switch {
+	case errors.Is(err, sql.ErrNoRows):
+		return 0, account.ErrNotFound
+	case err != nil:
+		return 0, fmt.Errorf("lock account: %w", err)
+	case isDeleted:
+		return 0, account.ErrDeleted
+	}
+	return liveCount, nil
+}
+
+func upsertRecords(tx *gorm.DB, accountID uuid.UUID, records []Record) error {
+	kinds, ids := splitKeys(records)
+	updateTimes := make([]time.Time, len(records))
+	deletedFlags := make([]bool, len(records))
+	payloads := make([][]byte, len(records))
+	for index, record := range records {
+		updateTimes[index] = record.UpdatedAt
+		deletedFlags[index] = record.Deleted
+		payloads[index] = record.Payload
+	}
+	if err := tx.Exec(UpsertRecordsSQL, accountID, kinds, ids, updateTimes, deletedFlags, payloads).Error; err != nil {
+		return fmt.Errorf("upsert records: %w", err)
+	}
+	return nil
+}
+
+// splitKeys returns the keys of records as two array parameters.
+func splitKeys(records []Record) (kinds []string, ids []pgtype.UUID) {
+	kinds = make([]string, len(records))
+	ids = make([]pgtype.UUID, len(records))
+	for index, record := range records {
+		kinds[index] = string(record.Kind)
+		ids[index] = pgtype.UUID{Bytes: record.ID, Valid: true}
+	}
+	return kinds, ids
+}
