@@ -1,0 +1,66 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
+
+	"zonebell/server/internal/database/databaseadmin"
+	"zonebell/server/internal/place"
+)
+
+// createDatabase returns the URL of a new temporary database, or of the development database, which
+// it creates if it is absent.
+func createDatabase(ctx context.Context, isTemporary bool) (string, error) {
+	if isTemporary {
+		databaseURL, err := databaseadmin.CreateTemporary(ctx)
+		return databaseURL, explainConnectError(err)
+	}
+	databaseURL := databaseadmin.GetDevelopmentURL()
+	return databaseURL, explainConnectError(databaseadmin.CreateIfAbsent(ctx, databaseURL))
+}
+
+// explainConnectError replaces the driver's list of failed attempts with one line of advice.
+func explainConnectError(err error) error {
+	connectError, ok := errors.AsType[*pgconn.ConnectError](err)
+	if !ok {
+		return err
+	}
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return fmt.Errorf("PostgreSQL refused the connection (%s); set DATABASE_URL to a role that may create databases",
+			postgresError.Message)
+	}
+	return fmt.Errorf("PostgreSQL is not reachable at %s:%d; start it, or set DATABASE_URL",
+		connectError.Config.Host, connectError.Config.Port)
+}
+
+func dropDatabase(databaseURL string, logger *slog.Logger) {
+	if err := databaseadmin.Drop(context.Background(), databaseURL); err != nil {
+		logger.Error("the temporary database remains", "error", err)
+	}
+}
+
+// seedPlaces imports the GeoNames file at path, unless the database already has places.
+func seedPlaces(ctx context.Context, db *gorm.DB, path string) error {
+	store := place.NewStore(db)
+	isEmpty, err := store.IsEmpty(ctx)
+	if err != nil || !isEmpty {
+		return err
+	}
+	file, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	summary, err := store.Import(ctx, file, nil)
+	if err != nil {
+		return err
+	}
+	fmt.Fprintf(os.Stderr, "Imported %d places\n", summary.ImportedCount)
+	return nil
+}
