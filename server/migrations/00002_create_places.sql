@@ -32,7 +32,8 @@ CREATE TABLE features (
     address_lexemes tsvector NOT NULL
 );
 
-CREATE INDEX features_city_index ON features (country_code, region_code, lat, lon) WHERE kind = 'city';
+CREATE INDEX features_city_index ON features (country_code, region_code, lat, lon)
+WHERE kind = 'city' AND population > 0;
 
 -- The features with their addresses. An address refers to other features, which can be imported
 -- in any order and from several files, so every import ends by refreshing this view.
@@ -65,7 +66,7 @@ LEFT JOIN LATERAL (
     FROM (
         SELECT *, population / greatest(compute_distance_km(feature.lat, feature.lon, lat, lon), 3) ^ 2 AS gravity
         FROM features
-        WHERE kind = 'city'
+        WHERE kind = 'city' AND population > 0
             AND country_code = feature.country_code
             AND region_code = feature.region_code
             AND lat BETWEEN feature.lat - 0.4 AND feature.lat + 0.4
@@ -79,11 +80,12 @@ LEFT JOIN LATERAL (
 -- A region that is named after its dominant city, such as Geneva, would only repeat that city.
 WHERE feature.kind <> 'region' OR NOT EXISTS (
     SELECT FROM features AS candidate
-    WHERE candidate.kind = 'city'
+    WHERE candidate.kind = 'city' AND candidate.population > 0
         AND candidate.country_code = feature.country_code
         AND candidate.region_code = feature.region_code
         AND candidate.population > feature.population / 10
-        AND tsvector_to_array(candidate.lexemes) @> tsvector_to_array(feature.name_lexemes)
+        AND (tsvector_to_array(candidate.lexemes) @> tsvector_to_array(feature.name_lexemes)
+            OR tsvector_to_array(feature.lexemes) @> tsvector_to_array(candidate.name_lexemes))
 );
 
 CREATE UNIQUE INDEX places_geoname_id_index ON places (geoname_id);

@@ -137,7 +137,7 @@ func (r geoNamesRow) validate() error {
 
 func splitColumns(line string) ([]string, error) {
 	if !utf8.ValidString(line) || strings.ContainsRune(line, 0) {
-		return nil, errors.New("not UTF-8 text")
+		return nil, errors.New("invalid UTF-8 or a NUL byte")
 	}
 	columns := strings.Split(line, "\t")
 	if len(columns) != columnCount {

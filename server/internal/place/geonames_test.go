@@ -75,7 +75,7 @@ func TestDecodeGeoNamesDescribesInvalidRow(t *testing.T) {
 		`country code is "USA", expected two uppercase letters`:               {columnCountryCode: "USA"},
 		`admin1 code has 21 bytes, expected at most 20`:                       {columnRegionCode: strings.Repeat("1", 21)},
 		`20 tab-separated columns, expected 19`:                               {columnName: "Par\tis"},
-		`not UTF-8 text`:                                                      {columnName: "K\xf6ln"},
+		`invalid UTF-8 or a NUL byte`:                                         {columnName: "K\xf6ln"},
 	} {
 		t.Run(expected, func(t *testing.T) {
 			_, errorMessages := decodeDump(buildLine(nil) + buildLine(overrides))

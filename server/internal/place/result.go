@@ -24,6 +24,7 @@ type candidate struct {
 	Lat         float64
 	Lon         float64
 	TimeZone    string
+	Score       float64
 }
 
 // buildResults keeps the order of candidates. Of several with the same name and address, which a

@@ -138,6 +138,30 @@ func TestSearchReturnsEmptySliceWithoutMatch(t *testing.T) {
 	}
 }
 
+func TestSearchRanksCorrectedCapitalAboveAccidentalPrefixMatch(t *testing.T) {
+	capital := buildLine(columnValues{
+		columnID: "1", columnName: "Beirut", columnCountryCode: "LB", columnPopulation: "1916100", columnFeatureCode: "PPLC",
+	})
+	village := buildLine(columnValues{
+		columnID: "2", columnName: "Bierutów", columnCountryCode: "PL", columnPopulation: "5000",
+	})
+	store := newStoreWithDump(t, capital+village)
+
+	labels := searchLabels(t, store, Query{Text: "bierut"})
+
+	assert.Equal(t, []string{"Beirut: Lebanon", "Bierutów: Poland"}, labels)
+}
+
+func TestSearchOmitsRegionNamedAfterItsDominantCity(t *testing.T) {
+	region := buildLine(columnValues{
+		columnID: "1", columnName: "State of Paris", columnAlternateNames: "Paris",
+		columnFeatureClass: "A", columnFeatureCode: "ADM1", columnPopulation: "100000",
+	})
+	store := newStoreWithDump(t, buildLine(nil)+region)
+
+	assert.Equal(t, []string{"Paris: State of Paris, United States"}, searchLabels(t, store, Query{Text: "paris"}))
+}
+
 func TestSearchLimitsResultCount(t *testing.T) {
 	store := newStoreWithDump(t, buildTownLines(30))
 

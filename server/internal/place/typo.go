@@ -3,10 +3,18 @@ package place
 import (
 	"regexp"
 	"slices"
+	"strings"
 )
 
 // Nearly every edit of a shorter token is the name of some place.
 var correctableTokenPattern = regexp.MustCompile(`^[a-z]{4,}$`)
+
+// isCorrectable reports whether tokens have edits, and few enough for one tsquery.
+func isCorrectable(tokens []string) bool {
+	const maxQuerySize = 32 // Each letter adds about 50 edits.
+	return len(strings.Join(tokens, "")) <= maxQuerySize &&
+		slices.ContainsFunc(tokens, correctableTokenPattern.MatchString)
+}
 
 // listSingleEdits returns the strings that one insertion, deletion, substitution or transposition
 // makes of token. It returns nil unless token consists of at least four letters a to z.
