@@ -1,4 +1,54 @@
-// TODO: build this screen.
-export function SettingsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { TabHeader } from '../../components/TabHeader';
+import { ExportRow, ImportRow } from './BackupRows';
+import { LanguageRow } from './LanguageRow';
+import { SnoozeLengthRow } from './SnoozeLengthRow';
+import { ThemeGrid } from './ThemeGrid';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+
+  return (
+    <Screen hasTabBar header={<TabHeader title={t('navigation.settings')} />}>
+      <ThemeGrid />
+      <RowGroup>
+        <LanguageRow />
+      </RowGroup>
+
+      <SectionLabel>{t('settings.sections.reminders')}</SectionLabel>
+      <RowGroup>
+        <SnoozeLengthRow />
+      </RowGroup>
+
+      <SectionLabel>{t('settings.sections.data')}</SectionLabel>
+      <RowGroup>
+        <ExportRow />
+        <ImportRow />
+      </RowGroup>
+
+      <SectionLabel>{t('settings.sections.app')}</SectionLabel>
+      <RowGroup>
+        <ListRow
+          icon="book-open-variant-outline"
+          title={t('settings.guide')}
+          onPress={() => navigation.navigate('Guide')}
+        />
+        <ListRow
+          icon="message-text-outline"
+          title={t('settings.feedback')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+        <ListRow
+          icon="information-outline"
+          title={t('settings.about')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </Screen>
+  );
 }
