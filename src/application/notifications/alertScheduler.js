@@ -3,24 +3,13 @@ import {
   classifyUnplannedTriggers,
   listObsoleteDisplayedIds,
 } from '../../domain/notificationRules';
-import { selectDevice } from '../deviceSlice';
 import { readTimeContext, selectRecords } from '../selectors';
 import { createSerialQueue } from '../serialQueue';
 import { selectSettings } from '../settingsSlice';
-import { selectTravel } from '../travelSlice';
 import {
-  createNotificationBuilder,
-  getContentKey,
   getNotifierLabels,
+  selectNotificationBuilder,
 } from './notificationContent';
-
-function selectPresentation(state) {
-  return {
-    language: selectSettings(state).language,
-    uses24HourClock: selectDevice(state).uses24HourClock,
-    deviceZone: selectTravel(state).deviceZone,
-  };
-}
 
 /** Applies the alert plan to the notifier, one refill at a time. */
 export function createAlertScheduler({ clock, notifier }, getState) {
@@ -28,7 +17,7 @@ export function createAlertScheduler({ clock, notifier }, getState) {
   let configuredLanguage = null;
   // Empty at launch, so that every trigger is created again: Android may list
   // triggers whose alarms a force-stop has cleared.
-  let contentKeys = new Map();
+  let scheduledJsonById = new Map();
 
   async function configureLanguage(language) {
     if (language !== configuredLanguage) {
@@ -37,25 +26,27 @@ export function createAlertScheduler({ clock, notifier }, getState) {
     }
   }
 
-  /** Schedules those of `alerts` that are new or changed; returns failed ids. */
-  async function scheduleChangedAlerts(alerts, triggers, presentation) {
+  /** Schedules the new and changed `notifications`; returns the failed ids. */
+  async function scheduleChanges(notifications, triggers) {
     const triggerIds = new Set(triggers.map(trigger => trigger.id));
-    const plannedKeys = new Map(
-      alerts.map(alert => [alert.id, getContentKey(alert, presentation)]),
+    const plannedJsonById = new Map(
+      notifications.map(notification => [
+        notification.id,
+        JSON.stringify(notification),
+      ]),
     );
-    const changedAlerts = alerts.filter(
+    const changedNotifications = notifications.filter(
       ({ id }) =>
-        !triggerIds.has(id) || contentKeys.get(id) !== plannedKeys.get(id),
+        !triggerIds.has(id) ||
+        scheduledJsonById.get(id) !== plannedJsonById.get(id),
     );
-    if (changedAlerts.length === 0) {
+    if (changedNotifications.length === 0) {
       return [];
     }
-    contentKeys = new Map(); // The triggers are unknown if scheduling rejects.
-    const failedIds = await notifier.schedule(
-      changedAlerts.map(createNotificationBuilder(presentation)),
-    );
-    failedIds.forEach(id => plannedKeys.delete(id));
-    contentKeys = plannedKeys;
+    scheduledJsonById.clear(); // The triggers are unknown if scheduling rejects.
+    const failedIds = await notifier.schedule(changedNotifications);
+    failedIds.forEach(id => plannedJsonById.delete(id));
+    scheduledJsonById = plannedJsonById;
     return failedIds;
   }
 
@@ -72,7 +63,7 @@ export function createAlertScheduler({ clock, notifier }, getState) {
     // the two would look unscheduled, and would be displayed twice.
     const triggers = await notifier.listScheduled();
     const records = selectRecords(getState());
-    const presentation = selectPresentation(getState());
+    const buildNotification = selectNotificationBuilder(getState());
     const context = readTimeContext(getState(), clock);
 
     const { alerts, refills, badgeCount } = planAlerts(records, context);
@@ -83,14 +74,13 @@ export function createAlertScheduler({ clock, notifier }, getState) {
       context,
     );
 
-    await configureLanguage(presentation.language);
+    await configureLanguage(selectSettings(getState()).language);
     if (obsoleteIds.length > 0) {
       await notifier.cancel(obsoleteIds);
     }
-    const failedIds = await scheduleChangedAlerts(
-      [...missedAlerts, ...alerts, ...refills],
+    const failedIds = await scheduleChanges(
+      [...missedAlerts, ...alerts, ...refills].map(buildNotification),
       triggers,
-      presentation,
     );
     await notifier.setBadge(badgeCount);
     await removeObsoleteDisplayed(records, context);

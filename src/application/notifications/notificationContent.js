@@ -1,12 +1,12 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { getTarget } from '../../domain/occurrences';
 import { getZoneCity } from '../../domain/zoneCatalog';
 import { convertUtcToWallTime, getZoneAbbreviation } from '../../domain/zones';
-import { createFormatters } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';
-
-/**
- * @typedef {{ language: string, uses24HourClock: boolean, deviceZone: string }} Presentation
- */
+import { selectFormatters } from '../selectors';
+import { selectSettings } from '../settingsSlice';
+import { selectTravel } from '../travelSlice';
 
 /** The names of the notification channels and buttons. */
 export function getNotifierLabels(language) {
@@ -20,25 +20,9 @@ export function getNotifierLabels(language) {
   };
 }
 
-/** A string that changes whenever the notification built from `alert` does. */
-export function getContentKey(alert, presentation) {
-  const { fireAtMs, badgeCount, occurrence } = alert;
-  const { title, dueMs, reminder } = occurrence ?? {};
-  return JSON.stringify([
-    [fireAtMs, badgeCount, title, dueMs, reminder?.autoDismiss],
-    presentation,
-  ]);
-}
-
-/**
- * @param {Presentation} presentation
- * @returns A function that turns an alert or a refill into a notification.
- */
-export function createNotificationBuilder(presentation) {
-  const { language, deviceZone } = presentation;
+function createNotificationBuilder(language, deviceZone, formatters) {
   const t = getTranslator(language);
-  const { formatRelativeTime, formatTime, formatWeekday } =
-    createFormatters(presentation);
+  const { formatRelativeTime, formatTime, formatWeekday } = formatters;
 
   function formatZoneTime(dueMs, tz) {
     const { date, time } = convertUtcToWallTime(dueMs, tz);
@@ -72,6 +56,18 @@ export function createNotificationBuilder(presentation) {
     return kind === 'due' ? times : t(`notification.body.${kind}`, { times });
   }
 
+  // Every refill builds the same bodies, and translating 60 takes over a frame.
+  const bodiesByKey = new Map();
+
+  function getBody(alert) {
+    const { dueMs, tz, floating } = alert.occurrence;
+    const key = [alert.kind, alert.fireAtMs, dueMs, tz, floating].join();
+    if (!bodiesByKey.has(key)) {
+      bodiesByKey.set(key, formatBody(alert));
+    }
+    return bodiesByKey.get(key);
+  }
+
   function listActions({ kind, occurrence }) {
     if (kind === 'refill') {
       return [];
@@ -89,10 +85,20 @@ export function createNotificationBuilder(presentation) {
       fireAtMs,
       badgeCount,
       title: occurrence ? occurrence.title : t('notification.refillTitle'),
-      body: occurrence ? formatBody(alert) : t('notification.refillBody'),
+      body: occurrence ? getBody(alert) : t('notification.refillBody'),
       actions: listActions(alert),
       floating: (kind === 'due' || kind === 'early') && occurrence.floating,
       target: occurrence && getTarget(occurrence),
     };
   };
 }
+
+/** Selects the function that turns an alert or a refill into a notification. */
+export const selectNotificationBuilder = createSelector(
+  [
+    state => selectSettings(state).language,
+    state => selectTravel(state).deviceZone,
+    selectFormatters,
+  ],
+  createNotificationBuilder,
+);
