@@ -1,0 +1,38 @@
+import { Trans } from 'react-i18next';
+
+import { Text } from '../../../components/Text';
+import { convertUtcToWallTime } from '../../../domain/zones';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useToday';
+
+/**
+ * States `dueMs` in both zones. `showsDates` replaces the weekdays with dates,
+ * for an occurrence on another day than the date field shows.
+ */
+export function PreviewLine({ dueMs, tz, deviceZone, floating, showsDates }) {
+  const { formatShortDate, formatTime, formatWeekday } = useFormatters();
+  const today = useToday();
+  const target = convertUtcToWallTime(dueMs, tz);
+  const local = convertUtcToWallTime(dueMs, deviceZone);
+
+  function formatDay(date) {
+    return showsDates ? formatShortDate(date, today) : formatWeekday(date);
+  }
+
+  return (
+    <Text variant="caption" color="onSurfaceVariant" aria-live="polite">
+      <Trans
+        i18nKey={floating ? 'editor.preview.floating' : 'editor.preview.fixed'}
+        values={{
+          day: formatDay(target.date),
+          time: formatTime(target.time),
+          zone: tz,
+          localDay: formatDay(local.date),
+          localTime: formatTime(local.time),
+          localZone: deviceZone,
+        }}
+        components={{ local: <Text variant="captionStrong" color="primary" /> }}
+      />
+    </Text>
+  );
+}

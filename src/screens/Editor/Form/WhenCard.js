@@ -1,0 +1,87 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { FieldError } from '../../../components/Field';
+import { HourBands } from '../../../components/HourBands';
+import { moveRecurrence } from '../../../domain/recurrenceEditing';
+import { findPreviewDueDate } from '../../../domain/schedulePreview';
+import { getZoneCity } from '../../../domain/zoneCatalog';
+import { convertUtcToWallTime } from '../../../domain/zones';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useTimeContext } from '../../../hooks/useTimeContext';
+import { spacing } from '../../../theme/tokens';
+import { DateTimeField } from '../DateTimeField';
+import { useFormSchedule, useSetFields } from '../formHooks';
+import { ClockChangeNotice } from './ClockChangeNotice';
+import { PreviewLine } from './PreviewLine';
+import { ZoneField } from './ZoneField';
+
+function PastTimeError({ tz }) {
+  const { t, i18n } = useTranslation();
+  const { formatShortDate, formatTime } = useFormatters();
+  const now = convertUtcToWallTime(useTimeContext().nowMs, tz);
+
+  return (
+    <FieldError
+      message={t('editor.errors.past', {
+        city: getZoneCity(tz, i18n.language),
+        date: formatShortDate(now.date),
+        time: formatTime(now.time),
+      })}
+    />
+  );
+}
+
+export function WhenCard({ onLayout }) {
+  const { t } = useTranslation();
+  const { nowMs, deviceZone } = useTimeContext();
+  const { errors } = useFormState();
+  const setFields = useSetFields();
+  const schedule = useFormSchedule();
+  const { tz, floating } = schedule;
+  const dueDate = findPreviewDueDate(schedule, nowMs);
+  const preview = { dueMs: dueDate.dueMs, tz, deviceZone, floating };
+
+  function changeDate(wallDate) {
+    setFields({ wallDate, recurrence: moveRecurrence(schedule, wallDate) });
+  }
+
+  return (
+    <Card title={t('editor.when')} onLayout={onLayout}>
+      <View style={styles.row}>
+        <DateTimeField
+          mode="date"
+          label={t('editor.date')}
+          value={schedule.wallDate}
+          style={styles.field}
+          onChange={changeDate}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('editor.time')}
+          value={schedule.wallTime}
+          style={styles.field}
+          onChange={wallTime => setFields({ wallTime })}
+        />
+      </View>
+      {errors.wallTime ? <PastTimeError tz={tz} /> : null}
+      <ZoneField {...preview} />
+      <View style={styles.bands}>
+        <HourBands {...preview} />
+      </View>
+      <PreviewLine
+        {...preview}
+        showsDates={dueDate.wallDate !== schedule.wallDate}
+      />
+      <ClockChangeNotice schedule={schedule} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  field: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  bands: { marginTop: spacing.xs },
+});

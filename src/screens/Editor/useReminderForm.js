@@ -1,0 +1,39 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
+
+import { selectReminder } from '../../application/selectors';
+import { selectSettings } from '../../application/settingsSlice';
+import { reminderFormSchema } from '../../domain/formSchemas';
+import { createFormValues, getFormValues } from '../../domain/reminderForm';
+import { useTimeContext } from '../../hooks/useTimeContext';
+
+const resolver = joiResolver(reminderFormSchema);
+
+export function useReminderForm(reminderId, prefill) {
+  const timeContext = useTimeContext();
+  const defaultOffsetsMin = useSelector(
+    state => selectSettings(state).defaultOffsetsMin,
+  );
+  const savedReminder = useSelector(
+    state => reminderId && selectReminder(state, reminderId),
+  );
+  // The id is chosen once, so a repeated Save writes the same reminder.
+  const [defaultValues] = useState(() =>
+    savedReminder
+      ? getFormValues(savedReminder)
+      : createFormValues(
+          { id: createUuid(), defaultOffsetsMin, prefill },
+          timeContext,
+        ),
+  );
+
+  return useForm({
+    defaultValues,
+    resolver,
+    context: { ...timeContext, savedReminder },
+    mode: 'onChange',
+  });
+}
