@@ -20,6 +20,9 @@ export function createDeviceServices({ getState, getNowMs, watchField }) {
       getTimeZone: () => getState().zone,
       getLocales: () => [parseLocale(getState().locale)],
       getColorScheme: () => getState().colorScheme,
+      setColorScheme: colorScheme => {
+        document.documentElement.style.colorScheme = colorScheme;
+      },
       uses24HourClock: () => getState().uses24HourClock,
       getFirstWeekday: () =>
         getRegionFirstWeekday(parseLocale(getState().locale).countryCode),
