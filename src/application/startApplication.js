@@ -4,7 +4,7 @@ import { checkEntitlement } from './premium/premiumThunks';
 import { refreshSchedule } from './refreshSchedule';
 import { selectSettings } from './settingsSlice';
 import { createAppStore } from './store';
-import { runSync, startSync } from './sync/syncThunks';
+import { runSync, startSync, syncWaitingChanges } from './sync/syncThunks';
 
 /** Brings the schedule, then the remote state, up to date. */
 function refreshAll() {
@@ -32,7 +32,11 @@ export function startApplication(services) {
   const { dispatch } = store;
 
   store.subscribe(() => applyLanguage(store));
-  notifier.onAction(event => dispatch(handleNotificationEvent(event)));
+  notifier.onAction(async event => {
+    await dispatch(handleNotificationEvent(event));
+    // The system suspends a background process once this handler resolves.
+    await dispatch(syncWaitingChanges());
+  });
   backgroundRefresh.start(() => dispatch(refreshAll()));
   billing.onEntitlementChange(() => dispatch(refreshAll()));
   device.onForegroundChange(async isInForeground => {

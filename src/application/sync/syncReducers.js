@@ -1,7 +1,71 @@
-import { EMPTY_RECORDS } from '../../domain/records';
+import { createAction } from '@reduxjs/toolkit';
 
-// TODO: queue written records, and hold pulled records that fail the schema.
+import {
+  applyChanges,
+  EMPTY_RECORDS,
+  mapRecordKinds,
+} from '../../domain/records';
+import { getRecord, removeRecords } from '../../domain/recordTable';
+import { listChangedIds } from '../../domain/sync/replica';
+import { recordsRemoved, recordsWritten } from '../recordsReducer';
+import { syncPhaseSlice } from './syncPhaseSlice';
+import { syncSlice } from './syncSlice';
+
+/** Adds the ids of each kind in the payload to the outbox. */
+export const recordsQueued = createAction('outbox/queued');
+
+/** Removes the ids of each kind in the payload from the outbox. */
+export const recordsDequeued = createAction('outbox/dequeued');
+
+/** Stores the `{ id, rejectionCode }` entries of each kind in the payload. */
+export const recordsRejected = createAction('outbox/rejected');
+
+/** Stores the changes in the payload in the quarantine. */
+export const recordsQuarantined = createAction('quarantine/stored');
+
+function queueIds(outbox, ids) {
+  const entries = mapRecordKinds(kind => ids[kind].map(id => ({ id })));
+  return applyChanges(outbox, entries);
+}
+
+// Absent ids are skipped, so that their shards are not written again.
+function removeIds(tables, ids) {
+  return mapRecordKinds(kind => {
+    const table = tables[kind];
+    const presentIds = (ids[kind] ?? []).filter(id => getRecord(table, id));
+    return removeRecords(table, presentIds);
+  });
+}
+
+function outboxReducer(outbox = EMPTY_RECORDS, { type, payload }) {
+  switch (type) {
+    case recordsWritten.type:
+      return queueIds(outbox, listChangedIds(payload));
+    case recordsQueued.type:
+      return queueIds(outbox, payload);
+    case recordsDequeued.type:
+      return removeIds(outbox, payload);
+    case recordsRejected.type:
+      return applyChanges(outbox, payload);
+    default:
+      return outbox;
+  }
+}
+
+function quarantineReducer(quarantine = EMPTY_RECORDS, { type, payload }) {
+  switch (type) {
+    case recordsQuarantined.type:
+      return applyChanges(quarantine, payload);
+    case recordsRemoved.type:
+      return removeIds(quarantine, payload);
+    default:
+      return quarantine;
+  }
+}
+
 export const syncReducers = {
-  outbox: (outbox = EMPTY_RECORDS) => outbox,
-  quarantine: (quarantine = EMPTY_RECORDS) => quarantine,
+  outbox: outboxReducer,
+  quarantine: quarantineReducer,
+  sync: syncSlice.reducer,
+  syncPhase: syncPhaseSlice.reducer,
 };

@@ -10,6 +10,7 @@ import {
 } from '../../application/travelSlice';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../hooks/useServices';
+import { SyncBanners } from './SyncBanners';
 import { useDeviceZoneNames } from './useDeviceZoneNames';
 
 function AlertProblemBanner({ problem }) {
@@ -74,6 +75,7 @@ export function ScheduleBanners() {
   return (
     <>
       {alertProblem ? <AlertProblemBanner problem={alertProblem} /> : null}
+      <SyncBanners />
       {isZoneNoticeVisible ? <ZoneChangeBanner /> : null}
     </>
   );

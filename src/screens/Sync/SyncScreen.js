@@ -1,4 +1,105 @@
-// TODO: build this screen.
-export function SyncScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import {
+  selectHasAccount,
+  selectIsKeyUnsaved,
+  selectKeyProblem,
+} from '../../application/sync/syncSelectors';
+import { Banner } from '../../components/Banner';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useSyncSwitch } from '../../hooks/useSyncSwitch';
+import { spacing } from '../../theme/tokens';
+import { DeleteCloudDataDialog } from './DeleteCloudDataDialog';
+import { DevicesSection } from './DevicesSection';
+import { KeyEntryDialog } from './KeyEntryDialog';
+import { NewKeyDialog } from './NewKeyDialog';
+import { RejectedRecords } from './RejectedRecords';
+import { SyncKeySheet } from './SyncKeySheet';
+import { SyncOverview } from './SyncOverview';
+
+export function SyncScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const hasAccount = useSelector(selectHasAccount);
+  const isKeyUnsaved = useSelector(selectIsKeyUnsaved);
+  const keyProblem = useSelector(selectKeyProblem);
+  const isRestoring = route.params?.isEnteringKey;
+  const [overlay, setOverlay] = useState(() => {
+    if (isRestoring) {
+      return 'keyEntry';
+    }
+    return isKeyUnsaved ? 'key' : null;
+  });
+  const closeOverlay = () => setOverlay(null);
+  const showKey = () => setOverlay('key');
+  const showKeyEntry = () => setOverlay('keyEntry');
+  const switchProps = useSyncSwitch(showKey);
+
+  function handleLinked() {
+    closeOverlay();
+    if (isRestoring) {
+      navigation.popToTop();
+    }
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('sync.title')} />}>
+      <SyncOverview
+        onEnterKey={showKeyEntry}
+        onNewKey={() => setOverlay('newKey')}
+      />
+      {isKeyUnsaved ? (
+        <Banner
+          icon="key-outline"
+          message={t('sync.banner.keyUnsaved')}
+          actionLabel={t('sync.banner.showKey')}
+          onAction={showKey}
+        />
+      ) : null}
+      <RowGroup>
+        <SwitchRow {...switchProps} />
+      </RowGroup>
+      {switchProps.value ? <RejectedRecords /> : null}
+      {keyProblem === 'keyMissing' ? null : (
+        <DevicesSection
+          canShowKey={switchProps.value && !keyProblem}
+          onShowKey={showKey}
+          onEnterKey={showKeyEntry}
+        />
+      )}
+      {hasAccount && !keyProblem ? (
+        <RowGroup style={styles.deleteGroup}>
+          <ListRow
+            icon="cloud-remove-outline"
+            iconColor="error"
+            title={t('sync.delete.action')}
+            titleColor="error"
+            chevron={false}
+            onPress={() => setOverlay('deletion')}
+          />
+        </RowGroup>
+      ) : null}
+
+      {overlay === 'key' ? <SyncKeySheet onClose={closeOverlay} /> : null}
+      {overlay === 'keyEntry' ? (
+        <KeyEntryDialog onLinked={handleLinked} onCancel={closeOverlay} />
+      ) : null}
+      {overlay === 'newKey' ? (
+        <NewKeyDialog onCreated={showKey} onCancel={closeOverlay} />
+      ) : null}
+      {overlay === 'deletion' ? (
+        <DeleteCloudDataDialog onClose={closeOverlay} />
+      ) : null}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  deleteGroup: { marginTop: spacing.lg },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { IconCaption } from '../../components/IconCaption';
+import { Text } from '../../components/Text';
+import { formatSyncKey, splitSyncKey } from '../../domain/sync/syncKey';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/tokens';
+
+export function SyncKeyCard({ syncKey }) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const [isCopied, setIsCopied] = useState(false);
+  const groups = splitSyncKey(syncKey);
+
+  async function copyKey() {
+    await sharing.copyText(formatSyncKey(syncKey));
+    setIsCopied(true);
+  }
+
+  return (
+    <>
+      <Card
+        accessible
+        // The spaces make a screen reader spell the key.
+        aria-label={groups.map(group => [...group].join(' ')).join(', ')}
+        style={styles.groups}
+      >
+        {groups.map((group, index) => (
+          <Text key={index} variant="time" align="center" style={styles.group}>
+            {group}
+          </Text>
+        ))}
+      </Card>
+      <IconCaption icon="lock-outline" style={styles.warning}>
+        {t('sync.key.warning')}
+      </IconCaption>
+      <ButtonRow>
+        <Button
+          variant="tonal"
+          icon={isCopied ? 'check' : 'content-copy'}
+          label={isCopied ? t('sync.key.copied') : t('sync.key.copy')}
+          onPress={copyKey}
+        />
+        <Button
+          variant="tonal"
+          icon="share-variant-outline"
+          label={t('sync.key.share')}
+          onPress={() => sharing.shareText(formatSyncKey(syncKey))}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 0,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+  group: { flexGrow: 1, minWidth: '33%', fontSize: 20, letterSpacing: 1 },
+  warning: { marginBottom: spacing.sm },
+});
