@@ -51,11 +51,32 @@ export async function setConnected(phone, isConnected) {
   await flushPromises();
 }
 
-/** By kind, the records of `phone`, tombstones included, ordered by id. */
+/**
+ * Lets the server handle the next request to `endpointName`, and holds its
+ * response until the returned function is called.
+ */
+export function delayNextResponse(api, endpointName) {
+  let resolveRequest;
+  jest.spyOn(api, endpointName).mockImplementationOnce((...args) => {
+    const response = api.server.endpoints[endpointName](...args);
+    return new Promise(resolve => {
+      resolveRequest = () => resolve(response);
+    });
+  });
+  return async function sendResponse() {
+    resolveRequest();
+    await flushPromises();
+  };
+}
+
+/**
+ * By kind, the records and tombstones of `phone`, ordered by id. It omits
+ * `nextWallDate`, which each device advances without syncing it.
+ */
 export function listStoredRecords(phone) {
   return mapRecordKinds(kind =>
-    listRecords(phone.select(selectRecords)[kind]).sort((record, other) =>
-      record.id.localeCompare(other.id),
-    ),
+    listRecords(phone.select(selectRecords)[kind])
+      .map(record => ({ ...record, nextWallDate: undefined }))
+      .sort((record, other) => record.id.localeCompare(other.id)),
   );
 }

@@ -153,13 +153,14 @@ export function createFakeServer(overrides) {
       return () => streams.delete(stream);
     },
 
+    closeEventStreams: () => [...streams].forEach(stream => stream.onClose()),
     expireTokens: () => syncKeysByToken.clear(),
 
     /** Returns a function that restores the database as an operator would. */
     backUpDatabase() {
       const snapshot = structuredClone(accountsByKey);
       return () => {
-        accountsByKey = snapshot;
+        accountsByKey = structuredClone(snapshot);
         syncKeysByToken.clear();
         state.syncEpoch = String(Number(state.syncEpoch) + 1);
       };

@@ -1,0 +1,217 @@
+import fc from 'fast-check';
+
+import {
+  deleteOccurrences,
+  dismissOccurrences,
+  markOccurrenceDone,
+  restoreOccurrence,
+  skipNextOccurrence,
+  snoozeOccurrence,
+} from '../../../src/application/occurrenceThunks';
+import {
+  deleteReminder,
+  pauseReminder,
+  resumeReminder,
+  saveReminder,
+} from '../../../src/application/reminderThunks';
+import { selectBadgeCount } from '../../../src/application/selectors';
+import {
+  selectSyncStatus,
+  selectWaitingCount,
+} from '../../../src/application/sync/syncSelectors';
+import { runSync } from '../../../src/application/sync/syncThunks';
+import { undoUserAction } from '../../../src/application/userAction';
+import { MINUTE_MS } from '../../../src/domain/calendar';
+import { getTarget } from '../../../src/domain/occurrences';
+import { formatInstant } from '../../../src/domain/records';
+import {
+  buildDraft,
+  buildId,
+  buildRecurrence,
+  buildReminder,
+} from '../../../test/builders';
+import { createFakeServer } from '../../../test/fakes/server';
+import { flushPromises } from '../../../test/phone';
+import {
+  launchLinkedPhone,
+  launchSyncedPhone,
+  listStoredRecords,
+  setConnected,
+  syncPhones,
+} from '../../../test/syncedPhones';
+
+const SEED = Number(process.env.SEED ?? 20270309);
+const RUN_COUNT = Number(process.env.RUNS ?? 60);
+const REMINDER_IDS = [buildId(1), buildId(2)];
+
+const reminderIdArbitrary = fc.constantFrom(...REMINDER_IDS);
+const draftArbitrary = fc.record({
+  id: reminderIdArbitrary,
+  title: fc.constantFrom('Call', '会議'),
+  tz: fc.constantFrom('Europe/Berlin', 'Asia/Tokyo'),
+  floating: fc.boolean(),
+  wallTime: fc.constantFrom('08:00', '20:00'),
+  earlyOffsetsMin: fc.constantFrom([], [60]),
+  autoDismiss: fc.boolean(),
+  recurrence: fc.constantFrom(
+    null,
+    buildRecurrence({ endDate: '2027-03-25' }),
+    buildRecurrence({ freq: 'weekly', weekdays: [1, 4] }),
+  ),
+});
+
+async function dispatchAction(device, thunk) {
+  device.undoSnapshot = await device.dispatch(thunk);
+}
+
+function defineAction(argument, createThunk) {
+  return {
+    argument,
+    run: ({ device }, value) => dispatchAction(device, createThunk(value)),
+  };
+}
+
+function defineOccurrenceAction(createThunk) {
+  return {
+    argument: fc.integer({ min: -3, max: -1 }),
+    async run({ device }, index) {
+      const record = device.listOccurrences().at(index);
+      if (record) {
+        await dispatchAction(device, createThunk(getTarget(record)));
+      }
+    },
+  };
+}
+
+async function advanceClocks(devices, durationMin) {
+  const nowMs = devices[0].services.clock.getNowMs();
+  for (const device of devices) {
+    await device.advanceTo(formatInstant(nowMs + durationMin * MINUTE_MS));
+  }
+}
+
+const STEPS = {
+  save: defineAction(draftArbitrary, draft => saveReminder(buildDraft(draft))),
+  pause: defineAction(reminderIdArbitrary, pauseReminder),
+  resume: defineAction(reminderIdArbitrary, resumeReminder),
+  skip: defineAction(reminderIdArbitrary, skipNextOccurrence),
+  deleteReminder: defineAction(reminderIdArbitrary, deleteReminder),
+  markDone: defineOccurrenceAction(markOccurrenceDone),
+  restore: defineOccurrenceAction(restoreOccurrence),
+  snooze: defineOccurrenceAction(target => snoozeOccurrence(target, 60)),
+  dismiss: defineOccurrenceAction(target => dismissOccurrences([target])),
+  deleteOccurrence: defineOccurrenceAction(target =>
+    deleteOccurrences([target]),
+  ),
+  undo: {
+    run: ({ device }) =>
+      device.undoSnapshot &&
+      dispatchAction(device, undoUserAction(device.undoSnapshot)),
+  },
+  advanceClocks: {
+    weight: 4,
+    argument: fc.constantFrom(1, 30, 700, 1500),
+    run: ({ devices }, durationMin) => advanceClocks(devices, durationMin),
+  },
+  sync: { weight: 3, run: ({ device }) => syncPhones(device) },
+  syncConcurrently: {
+    run: ({ devices }) =>
+      Promise.all(devices.map(device => device.dispatch(runSync()))),
+  },
+  setConnected: {
+    weight: 3,
+    argument: fc.boolean(),
+    run: ({ device }, isConnected) => setConnected(device, isConnected),
+  },
+  loseResponses: {
+    weight: 2,
+    argument: fc.constantFrom([], ['pushRecords'], ['pullRecords']),
+    run({ device }, endpointNames) {
+      device.services.api.state.lostResponses = endpointNames;
+    },
+  },
+  relaunch: { run: ({ device }) => device.launch() },
+  restoreDatabase: { run: ({ restoreDatabase }) => restoreDatabase() },
+};
+
+const stepArbitrary = fc.oneof(
+  ...Object.entries(STEPS).map(([name, { weight = 1, argument }]) => ({
+    weight,
+    arbitrary: fc.record({
+      name: fc.constant(name),
+      deviceIndex: fc.nat(2),
+      argument: argument ?? fc.constant(null),
+    }),
+  })),
+);
+
+async function launchDevices(server) {
+  const recurrence = buildRecurrence({ endDate: '2027-03-25' });
+  const reminders = REMINDER_IDS.map(id => buildReminder({ id, recurrence }));
+  const phone = await launchSyncedPhone({ server, records: { reminders } });
+  return [
+    phone,
+    await launchLinkedPhone(phone),
+    await launchLinkedPhone(phone),
+  ];
+}
+
+/** By id, the latest `updatedAt` of each record that a user has edited. */
+function findLatestEdits(devices) {
+  const editTimes = devices
+    .flatMap(device => Object.values(listStoredRecords(device)).flat())
+    .filter(record => !record.updatedAt.startsWith('1970'))
+    .sort((record, other) => record.updatedAt.localeCompare(other.updatedAt))
+    .map(record => [record.id, Date.parse(record.updatedAt)]);
+  return new Map(editTimes);
+}
+
+function describeDevice(device) {
+  return {
+    records: listStoredRecords(device),
+    alertTimes: device.listAlertTimes(),
+    badgeCount: device.select(selectBadgeCount),
+  };
+}
+
+async function assertConvergence(steps) {
+  const server = createFakeServer({ pageSize: 3 });
+  const devices = await launchDevices(server);
+  const restoreDatabase = server.backUpDatabase();
+  for (const { name, deviceIndex, argument } of steps) {
+    const device = devices[deviceIndex];
+    await STEPS[name].run({ device, devices, restoreDatabase }, argument);
+    await flushPromises();
+  }
+  const expectedEdits = findLatestEdits(devices);
+
+  for (const device of devices) {
+    device.services.api.state.lostResponses = [];
+    await setConnected(device, true);
+  }
+  await syncPhones(...devices);
+
+  for (const device of devices) {
+    expect(describeDevice(device)).toEqual(describeDevice(devices[0]));
+    expect(device.select(selectSyncStatus)).toBe('synced');
+    expect(device.select(selectWaitingCount)).toBe(0);
+  }
+  const edits = findLatestEdits(devices);
+  expectedEdits.forEach((updatedAtMs, id) =>
+    expect(edits.get(id)).toBeGreaterThanOrEqual(updatedAtMs),
+  );
+}
+
+it('brings three devices to the same records, alerts and badge, with no edit lost', async () => {
+  const stepsArbitrary = fc.array(stepArbitrary, {
+    maxLength: 60,
+    size: 'max',
+  });
+
+  await fc.assert(
+    fc
+      .asyncProperty(stepsArbitrary, assertConvergence)
+      .afterEach(jest.clearAllTimers),
+    { seed: SEED, numRuns: RUN_COUNT },
+  );
+}, 600000);
