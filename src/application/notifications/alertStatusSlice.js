@@ -10,6 +10,7 @@ export const alertStatusSlice = createSlice({
     isChannelBlocked: null,
     areExactAlarmsAllowed: null,
     isBatteryRestricted: null,
+    isBackgroundRefreshAvailable: null,
     hasRequestedPermission: false,
     hasSchedulingFailed: false,
     alertCount: 0,

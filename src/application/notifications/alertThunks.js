@@ -7,12 +7,21 @@ function shouldRequestPermission(alertStatus) {
   );
 }
 
+async function readSystemStatus({ backgroundRefresh, notifier }) {
+  const [status, isBackgroundRefreshAvailable] = await Promise.all([
+    notifier.getStatus(),
+    backgroundRefresh.isAvailable(),
+  ]);
+  return { ...status, isBackgroundRefreshAvailable };
+}
+
 /** Never rejects: a failure shows in the alert status until a refill succeeds. */
 export function refillAlerts() {
-  return async (dispatch, getState, { alertScheduler, device, notifier }) => {
+  return async (dispatch, getState, services) => {
+    const { alertScheduler, device } = services;
     const [refill, status] = await Promise.allSettled([
       alertScheduler.refill(),
-      notifier.getStatus(),
+      readSystemStatus(services),
     ]);
     const outcome = refill.value ?? { hasSchedulingFailed: true };
     dispatch(alertStatusChanged({ ...outcome, ...status.value }));
