@@ -93,7 +93,16 @@ CREATE INDEX places_lexemes_index ON places USING gin (lexemes);
 CREATE INDEX places_major_lexemes_index ON places USING gin (lexemes) WHERE is_major;
 CREATE INDEX places_trigram_index ON places USING gin (normalized_name gin_trgm_ops);
 
+-- The words to which a typo can be corrected.
+CREATE MATERIALIZED VIEW major_place_words AS
+SELECT DISTINCT substr(lexeme, 3) COLLATE "C" AS word
+FROM places, unnest(tsvector_to_array(lexemes)) AS lexeme
+WHERE is_major AND lexeme ~ '^w/[a-z]+$';
+
+CREATE UNIQUE INDEX major_place_words_word_index ON major_place_words (word);
+
 -- +goose Down
+DROP MATERIALIZED VIEW major_place_words;
 DROP MATERIALIZED VIEW places;
 DROP TABLE features;
 DROP TYPE feature_kind;

@@ -17,18 +17,19 @@ const importBatchSize = 1000
 // ErrNoPlaces means that a file has no row to import, as when it is not a GeoNames dump.
 var ErrNoPlaces = errors.New("no places found, expected an unzipped GeoNames dump")
 
-// refreshStatements update the places view without blocking searches.
+// refreshStatements update the materialized views without blocking searches.
 var refreshStatements = []string{
 	// The defaults make the refresh spill to disk and merge into the indexes in small steps.
 	"SET LOCAL work_mem = '64MB'",
 	"SET LOCAL gin_pending_list_limit = '64MB'",
 	"ANALYZE features",
 	"REFRESH MATERIALIZED VIEW CONCURRENTLY places",
+	"REFRESH MATERIALIZED VIEW CONCURRENTLY major_place_words",
 	// Until autovacuum runs, every search would scan the pending list of an index linearly.
 	"SELECT gin_clean_pending_list('places_lexemes_index')",
 	"SELECT gin_clean_pending_list('places_major_lexemes_index')",
 	"SELECT gin_clean_pending_list('places_trigram_index')",
-	"ANALYZE places",
+	"ANALYZE places, major_place_words",
 }
 
 // ImportSummary counts the rows that an import has read.

@@ -42,12 +42,12 @@ func findCandidates(db *gorm.DB, query Query) ([]candidate, error) {
 	if err != nil {
 		return nil, err
 	}
-	if !isConclusive(candidates, tokens) && isCorrectable(tokens) {
-		corrections, err := runStrategy(db, buildTypoStrategy(tokens), query.Near)
+	if !isConclusive(candidates, tokens) {
+		typoMatches, err := findTypoMatches(db, tokens, query.Near)
 		if err != nil {
 			return nil, err
 		}
-		candidates = append(candidates, corrections...)
+		candidates = append(candidates, typoMatches...)
 		slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.Score, a.Score) })
 	}
 	if len(candidates) == 0 {
@@ -59,6 +59,14 @@ func findCandidates(db *gorm.DB, query Query) ([]candidate, error) {
 // isConclusive accepts any literal match of several tokens, which is rarely an accident.
 func isConclusive(literalMatches []candidate, tokens []string) bool {
 	return len(literalMatches) > 0 && (len(tokens) > 1 || literalMatches[0].Score >= minConclusiveScore)
+}
+
+func findTypoMatches(db *gorm.DB, tokens []string, near *Coordinates) ([]candidate, error) {
+	correctionsByToken, err := findCorrections(db, tokens)
+	if err != nil || len(correctionsByToken) == 0 {
+		return nil, err
+	}
+	return runStrategy(db, buildTypoStrategy(tokens, correctionsByToken), near)
 }
 
 func runStrategy(db *gorm.DB, strategy strategy, near *Coordinates) ([]candidate, error) {

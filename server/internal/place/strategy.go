@@ -7,9 +7,11 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-// A shorter prefix matches too many places to rank, so it is limited to the major ones. The unit is
-// the byte, because a CJK character is about as selective as three Latin letters.
-const minSelectiveQuerySize = 4
+// Sizes are in bytes, because a CJK character is about as selective as three Latin letters.
+const (
+	minSelectiveQuerySize = 4
+	minSelectiveTokenSize = 3
+)
 
 // Bonuses are added to the importance of a place, so 1 outweighs a tenfold population.
 const (
@@ -35,37 +37,49 @@ type strategy struct {
 
 // buildLiteralStrategy matches the tokens as typed, the last one as a prefix.
 func buildLiteralStrategy(text string, tokens []string) strategy {
-	compactText := strings.Join(tokens, "")
 	exactName, namePrefix := buildExactNameQuery(tokens), buildNamePrefixQuery(tokens)
-	match := joinWithOr([]string{buildMatchQuery(tokens, matchAsTyped), namePrefix})
-
-	filter := buildLexemeFilter(match)
-	if len(compactText) < minSelectiveQuerySize {
-		filter = gorm.Expr("(is_major AND ?) OR ?",
-			filter, buildLexemeFilter(formatLexeme(nameNamespace, compactText)))
-	}
 	codeBonus := lowercaseCodeBonus
 	if iataCodePattern.MatchString(strings.TrimSpace(text)) {
 		codeBonus = uppercaseCodeBonus
 	}
 	return strategy{
-		filter: filter,
+		filter: buildLiteralFilter(tokens),
 		bonus: gorm.Expr("coalesce(?, ?, ?, ?, ?, 0) + coalesce(?, 0)",
 			buildMatchBonus("name_lexemes", exactName, exactPrimaryNameBonus),
 			buildMatchBonus("lexemes", exactName, exactAlternateNameBonus),
 			buildMatchBonus("name_lexemes", namePrefix, primaryNamePrefixBonus),
 			buildMatchBonus("name_lexemes", buildAllWordsQuery(tokens, matchAsTyped), primaryNameWordsBonus),
 			buildMatchBonus("lexemes", namePrefix, alternateNamePrefixBonus),
-			buildMatchBonus("lexemes", formatLexeme(codeNamespace, compactText), codeBonus)),
+			buildMatchBonus("lexemes", formatLexeme(codeNamespace, strings.Join(tokens, "")), codeBonus)),
+	}
+}
+
+// buildLiteralFilter avoids reading every index entry of an unselective prefix.
+func buildLiteralFilter(tokens []string) clause.Expr {
+	compactText := strings.Join(tokens, "")
+	leadingTokens, lastToken := tokens[:len(tokens)-1], tokens[len(tokens)-1]
+	namePrefix := buildNamePrefixQuery(tokens)
+	match := joinWithOr(buildMatchQuery(tokens, matchAsTyped), namePrefix)
+	switch {
+	case len(compactText) < minSelectiveQuerySize:
+		wholeName := formatLexeme(nameNamespace, compactText)
+		return gorm.Expr("(is_major AND ?) OR ?", buildLexemeFilter(match), buildLexemeFilter(wholeName))
+	case len(lastToken) < minSelectiveTokenSize:
+		leadingMatch := joinWithOr(buildMatchQuery(leadingTokens, matchWholeToken), namePrefix)
+		// IS TRUE keeps the second condition out of the index scan.
+		return gorm.Expr("? AND (lexemes @@ ?) IS TRUE", buildLexemeFilter(leadingMatch), match)
+	default:
+		return buildLexemeFilter(match)
 	}
 }
 
 // buildTypoStrategy matches any name of a major place, with at most one edit per token. Trigrams
 // cannot do this for short names: "lodnon" shares three of its seven with "london".
-func buildTypoStrategy(tokens []string) strategy {
-	correctedName := buildCorrectedNameQuery(tokens)
+func buildTypoStrategy(tokens []string, correctionsByToken map[string][]string) strategy {
+	match := buildMatchQuery(tokens, newCorrectionMatcher(correctionsByToken))
+	correctedName := buildCorrectedNameQuery(tokens, correctionsByToken)
 	return strategy{
-		filter: gorm.Expr("is_major AND ?", buildLexemeFilter(buildMatchQuery(tokens, matchWithTypo))),
+		filter: gorm.Expr("is_major AND ?", buildLexemeFilter(match)),
 		bonus: gorm.Expr("coalesce(?, ?, 0) - ?",
 			buildMatchBonus("name_lexemes", correctedName, exactPrimaryNameBonus),
 			buildMatchBonus("lexemes", correctedName, exactAlternateNameBonus),
@@ -86,7 +100,7 @@ func buildSimilarityStrategy(tokens []string) strategy {
 }
 
 // buildLexemeFilter hides tsquery from the planner in a subquery. The planner overestimates the
-// matches of a long disjunction and would scan the whole view, which is about 100 times slower.
+// matches of a long disjunction and would scan the whole view.
 func buildLexemeFilter(tsquery string) clause.Expr {
 	return gorm.Expr("lexemes @@ (SELECT CAST(? AS tsquery))", tsquery)
 }

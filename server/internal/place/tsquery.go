@@ -11,18 +11,25 @@ const prefixSuffix = ":*"
 // tokenMatcher returns the tsquery operands, any of which matches the token at index in space.
 type tokenMatcher func(space namespace, tokens []string, index int) []string
 
-// matchAsTyped matches each spelling of a token, and the last token as a prefix too.
+// matchWholeToken matches each spelling of a token.
+func matchWholeToken(space namespace, tokens []string, index int) []string {
+	return formatLexemes(space, slices.Concat(listSpellings(tokens[index:index+1])...))
+}
+
+// matchAsTyped is like matchWholeToken, but matches the last token as a prefix.
 func matchAsTyped(space namespace, tokens []string, index int) []string {
-	operands := formatLexemes(space, slices.Concat(listSpellings(tokens[index:index+1])...))
+	operands := matchWholeToken(space, tokens, index)
 	if index == len(tokens)-1 {
 		operands[0] += prefixSuffix
 	}
 	return operands
 }
 
-// matchWithTypo extends matchAsTyped by the single edits of a token.
-func matchWithTypo(space namespace, tokens []string, index int) []string {
-	return append(matchAsTyped(space, tokens, index), formatLexemes(space, listSingleEdits(tokens[index]))...)
+// newCorrectionMatcher extends matchAsTyped by the corrections of a token.
+func newCorrectionMatcher(correctionsByToken map[string][]string) tokenMatcher {
+	return func(space namespace, tokens []string, index int) []string {
+		return append(matchAsTyped(space, tokens, index), formatLexemes(space, correctionsByToken[tokens[index]])...)
+	}
 }
 
 // buildMatchQuery matches a place that has every token in a name or in its address, and at least
@@ -36,10 +43,10 @@ func buildMatchQuery(tokens []string, match tokenMatcher) string {
 	for index := range tokens {
 		words := match(wordNamespace, tokens, index)
 		anyWord = append(anyWord, words...)
-		conditions = append(conditions, joinWithOr(slices.Concat(
-			words, matchAsTyped(addressNamespace, tokens, index), countries[index])))
+		addresses := append(matchAsTyped(addressNamespace, tokens, index), countries[index]...)
+		conditions = append(conditions, joinWithOr(slices.Concat(words, addresses)...))
 	}
-	return joinWithAnd(append(conditions, joinWithOr(anyWord)))
+	return joinWithAnd(append(conditions, joinWithOr(anyWord...))...)
 }
 
 // matchCountries returns, for each token, the lexemes of the countries that it names alone or
@@ -63,9 +70,9 @@ func matchCountries(tokens []string) [][]string {
 func buildAllWordsQuery(tokens []string, match tokenMatcher) string {
 	conditions := make([]string, len(tokens))
 	for index := range tokens {
-		conditions[index] = joinWithOr(match(wordNamespace, tokens, index))
+		conditions[index] = joinWithOr(match(wordNamespace, tokens, index)...)
 	}
-	return joinWithAnd(conditions)
+	return joinWithAnd(conditions...)
 }
 
 // buildExactNameQuery matches a place with a name that equals the first tokens. The remaining
@@ -77,13 +84,20 @@ func buildExactNameQuery(tokens []string) string {
 			names = append(names, strings.Join(spelling[:index+1], ""))
 		}
 	}
-	return joinWithOr(formatLexemes(nameNamespace, names))
+	return joinWithOr(formatLexemes(nameNamespace, names)...)
 }
 
-// buildCorrectedNameQuery extends buildExactNameQuery by the names that are one edit from tokens.
-func buildCorrectedNameQuery(tokens []string) string {
-	edits := formatLexemes(nameNamespace, listSingleEdits(strings.Join(tokens, "")))
-	return joinWithOr(append(edits, buildExactNameQuery(tokens)))
+// buildCorrectedNameQuery extends buildExactNameQuery by the correction of any one token.
+func buildCorrectedNameQuery(tokens []string, correctionsByToken map[string][]string) string {
+	queries := []string{buildExactNameQuery(tokens)}
+	for index, token := range tokens {
+		for _, correction := range correctionsByToken[token] {
+			correctedTokens := slices.Clone(tokens)
+			correctedTokens[index] = correction
+			queries = append(queries, buildExactNameQuery(correctedTokens))
+		}
+	}
+	return joinWithOr(queries...)
 }
 
 // buildNamePrefixQuery matches a place with a name that starts with tokens, ignoring spaces.
@@ -92,13 +106,13 @@ func buildNamePrefixQuery(tokens []string) string {
 	for _, spelling := range listSpellings(tokens) {
 		operands = append(operands, formatLexeme(nameNamespace, strings.Join(spelling, ""))+prefixSuffix)
 	}
-	return joinWithOr(operands)
+	return joinWithOr(operands...)
 }
 
-func joinWithOr(operands []string) string {
+func joinWithOr(operands ...string) string {
 	return "(" + strings.Join(operands, " | ") + ")"
 }
 
-func joinWithAnd(operands []string) string {
+func joinWithAnd(operands ...string) string {
 	return "(" + strings.Join(operands, " & ") + ")"
 }
