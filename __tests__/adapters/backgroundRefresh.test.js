@@ -1,8 +1,6 @@
-import {
-  emitNativeEvent,
-  flushPromises,
-} from '../../test/nativeModules/eventEmitter';
+import { emitNativeEvent } from '../../test/nativeModules/eventEmitter';
 import { PLATFORMS, startProcess } from '../../test/nativeModules/startProcess';
+import { flushPromises } from '../../test/phone';
 
 function loadBackgroundRefresh(platform, options) {
   const appProcess = startProcess(platform, options);

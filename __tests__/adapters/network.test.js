@@ -1,8 +1,6 @@
-import {
-  emitNativeEvent,
-  flushPromises,
-} from '../../test/nativeModules/eventEmitter';
+import { emitNativeEvent } from '../../test/nativeModules/eventEmitter';
 import { startProcess } from '../../test/nativeModules/startProcess';
+import { flushPromises } from '../../test/phone';
 
 let network;
 let netInfoModule;

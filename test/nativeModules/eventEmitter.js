@@ -7,8 +7,3 @@ export const EVENT_EMITTER_METHODS = {
 export function emitNativeEvent(eventName, payload) {
   require('react-native').DeviceEventEmitter.emit(eventName, payload);
 }
-
-/** Resolves after every promise callback that is already queued has run. */
-export function flushPromises() {
-  return new Promise(jest.requireActual('timers').setImmediate);
-}

@@ -56,7 +56,7 @@ export function createNotifyKitModule() {
         channels.set(channel.id, { ...channel, soundURI, blocked: false });
       }
     },
-    getChannels: async () => [...channels.values()],
+    getChannel: async id => channels.get(id) ?? null,
     getNotificationSettings: async () => settings,
     requestPermission: jest.fn(async () => settings),
     getInitialNotification: jest.fn(async () => null),

@@ -1,5 +1,6 @@
+import { flushPromises } from '../phone';
 import { createNativeModules } from './createNativeModules';
-import { emitNativeEvent, flushPromises } from './eventEmitter';
+import { emitNativeEvent } from './eventEmitter';
 
 export const PLATFORMS = ['ios', 'android'];
 

@@ -89,7 +89,7 @@ describe('getStatus', () => {
 
   it.each([
     ['due', { blocked: true }, { isChannelBlocked: true }],
-    ['early', { blocked: true }, { isChannelBlocked: true }],
+    ['early', { blocked: true }, { isChannelBlocked: false }],
     ['due', { soundURI: undefined }, { isSoundEnabled: false }],
     ['due', { importance: 2 }, { isSoundEnabled: false }],
   ])(
@@ -129,13 +129,11 @@ describe('openSettings', () => {
     expect(phone.notifyKit[method]).toHaveBeenCalledTimes(1);
   });
 
-  it('opens the channel that is blocked', async () => {
-    phone.notifyKit.channels.get('early').blocked = true;
-
+  it('opens the channel of due alerts', async () => {
     await phone.notifier.openSettings('channel');
 
     expect(phone.notifyKit.openNotificationSettings).toHaveBeenCalledWith(
-      'early',
+      'due',
     );
   });
 });

@@ -1,4 +1,3 @@
-import { flushPromises } from '../../../test/nativeModules/eventEmitter';
 import {
   buildButtonEvent,
   buildDeliveryEvent,
@@ -10,6 +9,7 @@ import {
   NOW_MS,
   startNotifier,
 } from '../../../test/nativeModules/startNotifier';
+import { flushPromises } from '../../../test/phone';
 
 describe.each([
   ['ios', 'active'],

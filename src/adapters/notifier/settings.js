@@ -24,12 +24,12 @@ function isChannelAudible({ soundURI, importance }) {
 }
 
 async function getAndroidStatus(settings) {
-  const channels = await notifee.getChannels();
-  const dueChannel = channels.find(channel => channel.id === DUE_CHANNEL_ID);
+  // Null on Android 7, which has no channels.
+  const dueChannel = await notifee.getChannel(DUE_CHANNEL_ID);
   return {
-    // Android 7 has no channels.
     isSoundEnabled: dueChannel ? isChannelAudible(dueChannel) : null,
-    isChannelBlocked: channels.some(channel => channel.blocked),
+    // Blocking only early alerts is a preference, not a fault.
+    isChannelBlocked: dueChannel ? dueChannel.blocked : null,
     areExactAlarmsAllowed:
       settings.android.alarm !== AndroidNotificationSetting.DISABLED,
     isBatteryRestricted: await notifee.isBatteryOptimizationEnabled(),
@@ -59,15 +59,9 @@ export async function requestPermission() {
   return getPermission(await notifee.requestPermission());
 }
 
-async function openChannelSettings() {
-  const channels = await notifee.getChannels();
-  const blockedChannel = channels.find(channel => channel.blocked);
-  await notifee.openNotificationSettings(blockedChannel?.id ?? DUE_CHANNEL_ID);
-}
-
 const ANDROID_SETTINGS_OPENERS = {
   notifications: () => notifee.openNotificationSettings(),
-  channel: openChannelSettings,
+  channel: () => notifee.openNotificationSettings(DUE_CHANNEL_ID),
   exactAlarms: () => notifee.openAlarmPermissionSettings(),
   battery: () => notifee.openBatteryOptimizationSettings(),
   backgroundRefresh: () => Linking.openSettings(),
