@@ -3,6 +3,11 @@ import path from 'node:path';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { name as appName } from '../../app.json';
+import {
+  buildDetectionUrl,
+  INSTALLABLE_APP_IDS,
+} from '../../src/domain/navigationApps';
+import { fontFamilies } from '../../src/theme/tokens';
 import { startNotifier } from '../../test/nativeModules/startNotifier';
 import { listProjectFiles, readProjectFile } from '../../test/projectFiles';
 
@@ -60,6 +65,17 @@ it('defines exactly the resources that XML files and the notifier reference', as
   expect(new Set(definitions)).toEqual(new Set(references));
 });
 
+it.each(Object.values(fontFamilies))('packages the font %s', family => {
+  const [, relativePath] = readProjectFile('android/app/build.gradle').match(
+    /assets\.srcDir "(.+)"/,
+  );
+  const assetDirectory = path.join('android/app', relativePath);
+
+  expect(listProjectFiles(assetDirectory)).toContain(
+    `${assetDirectory}/fonts/${family}.ttf`,
+  );
+});
+
 it('starts the component that app.json names', () => {
   expect(readProjectFile(`${SOURCE_DIRECTORY}/MainActivity.kt`)).toContain(
     `getMainComponentName(): String = "${appName}"`,
@@ -105,6 +121,12 @@ describe('the manifest', () => {
       );
     },
   );
+
+  it.each(INSTALLABLE_APP_IDS)('allows detecting the %s app', appId => {
+    const urls = manifest.queries.intent.map(({ data }) => `${data.scheme}://`);
+
+    expect(urls).toContain(buildDetectionUrl(appId, 'android'));
+  });
 
   it('receives time zone changes', () => {
     expect(application.receiver['intent-filter'].action.name).toBe(

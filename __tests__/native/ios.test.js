@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -7,6 +8,10 @@ import { PNG } from 'pngjs';
 import xcode from 'xcode';
 
 import { name as appName } from '../../app.json';
+import {
+  buildDetectionUrl,
+  INSTALLABLE_APP_IDS,
+} from '../../src/domain/navigationApps';
 import { LANGUAGES } from '../../src/i18n/i18n';
 import { fontFamilies } from '../../src/theme/tokens';
 import {
@@ -112,6 +117,12 @@ describe('Info.plist', () => {
     );
   });
 
+  it.each(INSTALLABLE_APP_IDS)('allows detecting the %s app', appId => {
+    const urls = info.LSApplicationQueriesSchemes.map(scheme => `${scheme}://`);
+
+    expect(urls).toContain(buildDetectionUrl(appId, 'ios'));
+  });
+
   it('enables background fetch', () => {
     expect(info).toMatchObject({
       UIBackgroundModes: ['fetch'],
@@ -140,6 +151,25 @@ describe('Info.plist', () => {
     },
   );
 });
+
+it.each([
+  ['Debug', '', 0],
+  ['Release', 'https://api.example.com', 0],
+  ['Release', 'http://api.example.com', 1],
+  ['Release', '', 1],
+])(
+  'exits a %s build check of API URL "%s" with status %i',
+  (configuration, apiUrl, expected) => {
+    const { status } = spawnSync(
+      resolveProjectPath('ios/scripts/verify-api-url.sh'),
+      {
+        env: { CONFIGURATION: configuration, ZONEBELL_API_URL: apiUrl },
+      },
+    );
+
+    expect(status).toBe(expected);
+  },
+);
 
 it('is entitled to time-sensitive notifications', () => {
   expect(
