@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { listGuideScenarios } from '../../domain/guideScenarios';
 import { useTimeContext } from '../../hooks/useTimeContext';
+import { spacing } from '../../theme/tokens';
 import { PageDots } from './PageDots';
 import { ScenarioCard } from './ScenarioCard';
 
@@ -47,13 +48,7 @@ export function GuideScreen({ navigation }) {
       header={
         <StackHeader leading="close" title={t('guide.title')} {...action} />
       }
-      footer={
-        <PageDots
-          labels={scenarios.map(({ id }) => t(`guide.${id}.heading`))}
-          currentIndex={currentIndex}
-          onSelect={showScenario}
-        />
-      }
+      contentStyle={styles.content}
     >
       <Carousel
         ref={carouselRef}
@@ -66,10 +61,16 @@ export function GuideScreen({ navigation }) {
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setCurrentIndex}
       />
+      <PageDots
+        labels={scenarios.map(({ id }) => t(`guide.${id}.heading`))}
+        currentIndex={currentIndex}
+        onSelect={showScenario}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  carousel: { flex: 1 },
+  content: { justifyContent: 'center', gap: spacing.xs },
+  carousel: { flex: 1, maxHeight: 610 },
 });

@@ -55,14 +55,14 @@ export function WhenCard({ onLayout }) {
           mode="date"
           label={t('editor.date')}
           value={schedule.wallDate}
-          style={styles.field}
+          style={styles.date}
           onChange={changeDate}
         />
         <DateTimeField
           mode="time"
           label={t('editor.time')}
           value={schedule.wallTime}
-          style={styles.field}
+          style={styles.time}
           onChange={wallTime => setFields({ wallTime })}
         />
       </View>
@@ -82,6 +82,8 @@ export function WhenCard({ onLayout }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  // The date takes half of the row, or more if its text needs it.
+  date: { flexGrow: 1, minWidth: '49%', maxWidth: '100%' },
+  time: { flexGrow: 100 },
   bands: { marginTop: spacing.xs },
 });

@@ -1,15 +1,17 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
+import { ListRow } from '../../../components/ListRow';
 import { suggestPlaceZone } from '../../../domain/places';
 import { getZoneCity } from '../../../domain/zoneCatalog';
+import { createStyles } from '../../../theme/createStyles';
+import { radii } from '../../../theme/tokens';
 import { useFormSchedule, useSetFields } from '../formHooks';
 
 /** Offers the zone of a newly chosen `place` when the reminder has another one. */
 export function ZoneSuggestion({ place, style, onShow }) {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const { defaultValues } = useFormState();
   const setFields = useSetFields();
   const tz = suggestPlaceZone(place, useFormSchedule().tz);
@@ -19,14 +21,21 @@ export function ZoneSuggestion({ place, style, onShow }) {
   }
   const city = getZoneCity(tz, i18n.language);
   return (
-    <View style={style} onLayout={onShow}>
-      <Banner
-        tone="primary"
-        icon="earth"
-        message={t('editor.placeZone.message')}
-        actionLabel={t('editor.placeZone.action', { city })}
-        onAction={() => setFields({ tz, floating: false })}
-      />
-    </View>
+    <ListRow
+      strong
+      icon="earth"
+      title={t('editor.placeZone.action', { city })}
+      titleColor="primary"
+      subtitle={t('editor.placeZone.message')}
+      subtitleColor="primary"
+      chevron={false}
+      style={[styles.row, style]}
+      onLayout={onShow}
+      onPress={() => setFields({ tz, floating: false })}
+    />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { borderRadius: radii.card, backgroundColor: colors.primaryContainer },
+}));

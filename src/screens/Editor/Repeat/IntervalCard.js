@@ -9,9 +9,9 @@ import { TextField } from '../../../components/TextField';
 import { isValidInterval } from '../../../domain/recurrenceEditing';
 import { spacing } from '../../../theme/tokens';
 
-/** An empty field is the invalid interval 0. */
+/** Reads full-width digits too. An empty field is the invalid interval 0. */
 function parseInterval(text) {
-  return Number(text.replace(/\D/g, ''));
+  return Number(text.normalize('NFKC').replace(/\D/g, ''));
 }
 
 export function IntervalCard({ schedule, error, onChange }) {
