@@ -22,7 +22,7 @@ export function PickerScreen({
   const listRef = useRef(null);
 
   useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [search.value]);
 
   return (
