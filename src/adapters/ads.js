@@ -1,4 +1,6 @@
-// TODO: show the Premium banner.
+import { PremiumBanner } from '../components/PremiumBanner';
+
+/** Zonebell uses no ad network. Its only ad is its own banner for Premium. */
 export function createAds() {
-  return { showBanner: () => null };
+  return { showBanner: ({ onPress }) => <PremiumBanner onPress={onPress} /> };
 }

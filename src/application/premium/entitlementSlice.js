@@ -1,12 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import {
+  createVerifiedEntitlement,
+  INITIAL_ENTITLEMENT,
+  recordFailedCheck,
+} from '../../domain/entitlement';
+
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: {
-    plan: 'none',
-    active: false,
-    expiresAt: null,
-    checkedAt: null,
+  initialState: INITIAL_ENTITLEMENT,
+  reducers: {
+    entitlementVerified: (state, { payload: { answer, nowMs } }) =>
+      createVerifiedEntitlement(answer, nowMs),
+    entitlementCheckFailed: (state, { payload: nowMs }) =>
+      recordFailedCheck(state, nowMs),
   },
-  reducers: {},
 });
+
+export const { entitlementCheckFailed, entitlementVerified } =
+  entitlementSlice.actions;
+export const selectEntitlement = entitlementSlice.selectSlice;

@@ -5,8 +5,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TabHeader } from '../../components/TabHeader';
+import { AlertCheckRow } from './AlertCheckRow';
 import { ExportRow, ImportRow } from './BackupRows';
 import { LanguageRow } from './LanguageRow';
+import { PremiumRow } from './PremiumRow';
 import { SnoozeLengthRow } from './SnoozeLengthRow';
 import { ThemeGrid } from './ThemeGrid';
 
@@ -23,6 +25,7 @@ export function SettingsScreen({ navigation }) {
       <SectionLabel>{t('settings.sections.reminders')}</SectionLabel>
       <RowGroup>
         <SnoozeLengthRow />
+        <AlertCheckRow />
       </RowGroup>
 
       <SectionLabel>{t('settings.sections.data')}</SectionLabel>
@@ -33,6 +36,7 @@ export function SettingsScreen({ navigation }) {
 
       <SectionLabel>{t('settings.sections.app')}</SectionLabel>
       <RowGroup>
+        <PremiumRow />
         <ListRow
           icon="book-open-variant-outline"
           title={t('settings.guide')}
