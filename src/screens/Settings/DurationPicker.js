@@ -1,23 +1,27 @@
 import { Picker } from '@react-native-picker/picker';
 import { View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';
 import { fontFamilies, radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 /** The platform's picker, a wheel on iOS and a menu on Android, for minutes. */
-export function DurationPicker({ label, choicesMin, valueMin, onChange }) {
+export function DurationPicker({
+  label,
+  choicesMin,
+  valueMin,
+  formatChoice,
+  onChange,
+}) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { formatLongDuration } = useFormatters();
 
   return (
     <View style={styles.field}>
       <Picker
         mode="dropdown"
         accessibilityLabel={label}
-        selectedValue={valueMin}
+        selectedValue={String(valueMin)}
         dropdownIconColor={colors.onSurfaceVariant}
         style={styles.picker}
         itemStyle={styles.wheelItem}
@@ -25,9 +29,9 @@ export function DurationPicker({ label, choicesMin, valueMin, onChange }) {
       >
         {choicesMin.map(choiceMin => (
           <Picker.Item
-            key={choiceMin}
-            label={formatLongDuration(choiceMin)}
-            value={choiceMin}
+            key={String(choiceMin)}
+            label={formatChoice(choiceMin)}
+            value={String(choiceMin)}
           />
         ))}
       </Picker>

@@ -7,7 +7,9 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { TabHeader } from '../../components/TabHeader';
 import { AlertCheckRow } from './AlertCheckRow';
 import { ExportRow, ImportRow } from './BackupRows';
+import { EarlyAlertsRow } from './EarlyAlertsRow';
 import { LanguageRow } from './LanguageRow';
+import { NavigationAppRow } from './NavigationAppRow';
 import { PremiumRow } from './PremiumRow';
 import { SnoozeLengthRow } from './SnoozeLengthRow';
 import { ThemeGrid } from './ThemeGrid';
@@ -24,7 +26,9 @@ export function SettingsScreen({ navigation }) {
 
       <SectionLabel>{t('settings.sections.reminders')}</SectionLabel>
       <RowGroup>
+        <EarlyAlertsRow />
         <SnoozeLengthRow />
+        <NavigationAppRow />
         <AlertCheckRow />
       </RowGroup>
 
@@ -49,7 +53,7 @@ export function SettingsScreen({ navigation }) {
         />
         <ListRow
           icon="information-outline"
-          title={t('settings.about')}
+          title={t('about.title')}
           onPress={() => navigation.navigate('About')}
         />
       </RowGroup>

@@ -8,7 +8,7 @@ import { useSetting } from './useSetting';
 
 export function SnoozeLengthRow() {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatLongDuration } = useFormatters();
   const [snoozeMin, setSnoozeMin] = useSetting('snoozeMin');
 
   return (
@@ -22,6 +22,7 @@ export function SnoozeLengthRow() {
         label={t('settings.snooze.title')}
         choicesMin={SNOOZE_CHOICES_MIN}
         valueMin={snoozeMin}
+        formatChoice={formatLongDuration}
         onChange={setSnoozeMin}
       />
     </DialogRow>
