@@ -12,6 +12,7 @@ import { LanguageRow } from './LanguageRow';
 import { NavigationAppRow } from './NavigationAppRow';
 import { PremiumRow } from './PremiumRow';
 import { SnoozeLengthRow } from './SnoozeLengthRow';
+import { CloudBackupsRow, SyncDevicesRow, SyncRow } from './SyncRows';
 import { ThemeGrid } from './ThemeGrid';
 
 export function SettingsScreen({ navigation }) {
@@ -34,6 +35,9 @@ export function SettingsScreen({ navigation }) {
 
       <SectionLabel>{t('settings.sections.data')}</SectionLabel>
       <RowGroup>
+        <SyncRow />
+        <SyncDevicesRow />
+        <CloudBackupsRow />
         <ExportRow />
         <ImportRow />
       </RowGroup>
@@ -43,12 +47,12 @@ export function SettingsScreen({ navigation }) {
         <PremiumRow />
         <ListRow
           icon="book-open-variant-outline"
-          title={t('settings.guide')}
+          title={t('guide.title')}
           onPress={() => navigation.navigate('Guide')}
         />
         <ListRow
           icon="message-text-outline"
-          title={t('settings.feedback')}
+          title={t('feedback.title')}
           onPress={() => navigation.navigate('Feedback')}
         />
         <ListRow
