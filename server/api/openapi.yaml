@@ -3,7 +3,7 @@ info:
   title: Zonebell API
   version: 1.0.0
   description: |
-    Accounts, record sync between devices, and place search.
+    Accounts, record sync between devices, cloud backups, place search and feedback.
 
     String lengths count Unicode code points. Responses contain lower-case ids and never a null array.
 security:
@@ -128,6 +128,108 @@ paths:
         '429': { $ref: '#/components/responses/RateLimited' }
         default: { $ref: '#/components/responses/UnexpectedError' }
 
+  /backups:
+    get:
+      operationId: listBackups
+      summary: List the account's backups
+      responses:
+        '200':
+          description: The latest ten backups, newest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: '#/components/schemas/Backup' }
+        '401': { $ref: '#/components/responses/Unauthorized' }
+        '410': { $ref: '#/components/responses/AccountDeleted' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '501': { $ref: '#/components/responses/NotConfigured' }
+        default: { $ref: '#/components/responses/UnexpectedError' }
+    post:
+      operationId: uploadBackup
+      summary: Store an export file as a backup
+      description: The account keeps its latest ten backups; an eleventh replaces the oldest.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file:
+                  type: string
+                  contentMediaType: application/json
+                  description: An export file of at most 50 MiB. The part needs no file name or content type.
+      responses:
+        '201':
+          description: The backup is stored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Backup' }
+        '400': { $ref: '#/components/responses/InvalidRequest' }
+        '401': { $ref: '#/components/responses/Unauthorized' }
+        '410': { $ref: '#/components/responses/AccountDeleted' }
+        '413': { $ref: '#/components/responses/PayloadTooLarge' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '501': { $ref: '#/components/responses/NotConfigured' }
+        default: { $ref: '#/components/responses/UnexpectedError' }
+
+  /backups/{backupId}:
+    parameters:
+      - name: backupId
+        in: path
+        required: true
+        schema: { type: string, format: uuid }
+    get:
+      operationId: downloadBackup
+      summary: Download a backup
+      responses:
+        '200':
+          description: The export file as it was uploaded, in UTF-8.
+          content:
+            application/octet-stream:
+              schema: { type: string }
+        '400': { $ref: '#/components/responses/InvalidRequest' }
+        '401': { $ref: '#/components/responses/Unauthorized' }
+        '404': { $ref: '#/components/responses/NotFound' }
+        '410': { $ref: '#/components/responses/AccountDeleted' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '501': { $ref: '#/components/responses/NotConfigured' }
+        default: { $ref: '#/components/responses/UnexpectedError' }
+    delete:
+      operationId: deleteBackup
+      summary: Delete a backup
+      responses:
+        '204':
+          description: The backup is deleted.
+        '400': { $ref: '#/components/responses/InvalidRequest' }
+        '401': { $ref: '#/components/responses/Unauthorized' }
+        '404': { $ref: '#/components/responses/NotFound' }
+        '410': { $ref: '#/components/responses/AccountDeleted' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '501': { $ref: '#/components/responses/NotConfigured' }
+        default: { $ref: '#/components/responses/UnexpectedError' }
+
+  /feedback:
+    post:
+      operationId: sendFeedback
+      summary: Send a message to the operator
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Feedback' }
+      responses:
+        '202':
+          description: The message is stored and will be delivered.
+        '400': { $ref: '#/components/responses/InvalidRequest' }
+        '413': { $ref: '#/components/responses/PayloadTooLarge' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '501': { $ref: '#/components/responses/NotConfigured' }
+        default: { $ref: '#/components/responses/UnexpectedError' }
+
   /places/search:
     get:
       operationId: searchPlaces
@@ -203,6 +305,11 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
+    NotFound:
+      description: '`not_found`: the account has no resource with this id.'
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
     AccountDeleted:
       description: '`account_deleted`: the account is deleted and its sync key is revoked.'
       content:
@@ -220,6 +327,11 @@ components:
           required: true
           description: Seconds until the next request is allowed.
           schema: { type: integer, minimum: 1 }
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    NotConfigured:
+      description: '`not_configured`: the operator has not enabled this feature.'
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
@@ -328,6 +440,45 @@ components:
       required: [type]
       properties:
         type: { type: string, enum: [changed] }
+
+    Backup:
+      type: object
+      description: The record counts exclude tombstones.
+      required:
+        - id
+        - createdAt
+        - byteCount
+        - reminderCount
+        - occurrenceCount
+        - placeCount
+      properties:
+        id: { type: string, format: uuid }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        byteCount: { type: integer, format: int64 }
+        reminderCount: { type: integer }
+        occurrenceCount: { type: integer }
+        placeCount: { type: integer }
+
+    Feedback:
+      type: object
+      additionalProperties: false
+      required: [message]
+      properties:
+        message:
+          type: string
+          description: Not blank.
+          maxLength: 5000
+          pattern: '\S'
+        replyAddress:
+          type: string
+          description: One mail address without a display name. Omitted or empty for no reply.
+          maxLength: 254
+          x-go-type-skip-optional-pointer: true
+        diagnostics:
+          type: string
+          description: The app version and the Alert check results as plain text, if the user agreed.
+          maxLength: 5000
+          x-go-type-skip-optional-pointer: true
 
     Reminder:
       type: object

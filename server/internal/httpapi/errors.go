@@ -35,6 +35,7 @@ var codeByStatus = map[int]string{
 	http.StatusRequestEntityTooLarge: "payload_too_large",
 	http.StatusTooManyRequests:       "rate_limited",
 	http.StatusInternalServerError:   "internal_error",
+	http.StatusNotImplemented:        "not_configured",
 	http.StatusServiceUnavailable:    "unavailable",
 }
 
