@@ -22,6 +22,8 @@ CREATE TABLE records (
     synced_at timestamptz NOT NULL,
     kind record_kind NOT NULL,
     deleted boolean NOT NULL,
+    -- Whether this version replaced a live one. An upsert's RETURNING cannot read the old row.
+    was_live boolean NOT NULL DEFAULT false,
     payload json NOT NULL,
     PRIMARY KEY (account_id, id, kind),
     UNIQUE (account_id, synced_at)

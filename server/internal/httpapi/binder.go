@@ -1,12 +1,19 @@
 package httpapi
 
 import (
-	"encoding/json"
 	"errors"
-	"io"
 	"net/http"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/labstack/echo/v5"
+)
+
+var bodyOptions = json.JoinOptions(
+	json.RejectUnknownMembers(true),
+	// These defects in one pushed record must not fail the whole request.
+	jsontext.AllowInvalidUTF8(true),
+	jsontext.AllowDuplicateNames(true),
 )
 
 // strictJSONBinder decodes a body as exactly one JSON value without unknown fields. Echo's default
@@ -15,21 +22,9 @@ type strictJSONBinder struct{}
 
 // Bind implements echo.Binder.
 func (strictJSONBinder) Bind(c *echo.Context, target any) error {
-	err := decodeSingleValue(c.Request().Body, target)
+	err := json.UnmarshalRead(c.Request().Body, target, bodyOptions)
 	if err == nil || errors.Is(err, echo.ErrStatusRequestEntityTooLarge) {
 		return err
 	}
 	return echo.NewHTTPError(http.StatusBadRequest, "invalid JSON body: "+err.Error())
-}
-
-func decodeSingleValue(body io.Reader, target any) error {
-	decoder := json.NewDecoder(body)
-	decoder.DisallowUnknownFields()
-	if err := decoder.Decode(target); err != nil {
-		return err
-	}
-	if _, err := decoder.Token(); !errors.Is(err, io.EOF) {
-		return errors.Join(errors.New("unexpected data after the first value"), err)
-	}
-	return nil
 }

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"io"
 	"net/http"
 	"strings"
@@ -99,6 +100,15 @@ func TestInvalidRecordDoesNotBlockOthers(t *testing.T) {
 		{ID: invalid["id"].(string), Code: "invalid_record", Message: "title: must not contain NUL"},
 	}, rejections)
 	assert.Equal(t, []apitest.Record{valid}, device.pull("").Reminders)
+}
+
+func TestPushStoresLoneSurrogateAsReplacementCharacter(t *testing.T) {
+	device := startServer(t).newDevice()
+	reminder := apitest.NewReminder()
+
+	device.pushReminders(reminder.With("title", json.RawMessage(`"Call \ud83d"`)))
+
+	assert.Equal(t, []apitest.Record{reminder.With("title", "Call \uFFFD")}, device.pull("").Reminders)
 }
 
 func TestEmptyPushReturnsEmptyRejectionArray(t *testing.T) {

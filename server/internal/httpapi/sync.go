@@ -2,7 +2,11 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
 	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/labstack/echo/v5"
 
 	"zonebell/server/api"
 	"zonebell/server/internal/recordsync"
@@ -36,7 +40,7 @@ func (h *handlers) PullRecords(ctx context.Context, request api.PullRecordsReque
 	if err != nil {
 		return nil, err
 	}
-	return api.PullRecords200JSONResponse{
+	return pullResponse{
 		Reminders:   page.Payloads[recordsync.KindReminder],
 		Occurrences: page.Payloads[recordsync.KindOccurrence],
 		Places:      page.Payloads[recordsync.KindPlace],
@@ -44,4 +48,18 @@ func (h *handlers) PullRecords(ctx context.Context, request api.PullRecordsReque
 		HasMore:     page.HasMore,
 		SyncEpoch:   h.syncEpoch,
 	}, nil
+}
+
+// pullResponse replaces the generated 200 response, which scans the payloads with the
+// much slower encoding/json.
+type pullResponse api.PullResponse
+
+func (r pullResponse) VisitPullRecordsResponse(writer http.ResponseWriter) error {
+	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
+	body, err := json.Marshal(r)
+	if err != nil {
+		return err
+	}
+	_, err = writer.Write(body)
+	return err
 }

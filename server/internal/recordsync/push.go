@@ -56,11 +56,14 @@ func lockAccount(tx *gorm.DB, accountID uuid.UUID) (int, error) {
 }
 
 func upsertRecords(tx *gorm.DB, accountID uuid.UUID, records []Record) error {
-	kinds, ids := splitKeys(records)
+	kinds := make([]string, len(records))
+	ids := make([]pgtype.UUID, len(records))
 	updateTimes := make([]time.Time, len(records))
 	deletedFlags := make([]bool, len(records))
 	payloads := make([][]byte, len(records))
 	for index, record := range records {
+		kinds[index] = string(record.Kind)
+		ids[index] = pgtype.UUID{Bytes: record.ID, Valid: true}
 		updateTimes[index] = record.UpdatedAt
 		deletedFlags[index] = record.Deleted
 		payloads[index] = record.Payload
@@ -69,15 +72,4 @@ func upsertRecords(tx *gorm.DB, accountID uuid.UUID, records []Record) error {
 		return fmt.Errorf("upsert records: %w", err)
 	}
 	return nil
-}
-
-// splitKeys returns the keys of records as two array parameters.
-func splitKeys(records []Record) (kinds []string, ids []pgtype.UUID) {
-	kinds = make([]string, len(records))
-	ids = make([]pgtype.UUID, len(records))
-	for index, record := range records {
-		kinds[index] = string(record.Kind)
-		ids[index] = pgtype.UUID{Bytes: record.ID, Valid: true}
-	}
-	return kinds, ids
 }

@@ -11,9 +11,13 @@ import (
 
 // selectVersions returns the stored versions of records, without their payloads.
 func selectVersions(tx *gorm.DB, accountID uuid.UUID, records []Record) (map[Key]Record, error) {
-	kinds, ids := splitKeys(records)
+	ids := make([]uuid.UUID, len(records))
+	for index, record := range records {
+		ids[index] = record.ID
+	}
 	var versions []Record
-	if err := tx.Raw(selectVersionsSQL, accountID, kinds, ids).Scan(&versions).Error; err != nil {
+	err := tx.Select("kind", "id", "updated_at", "deleted").Where("account_id = ? AND id IN ?", accountID, ids).Find(&versions).Error
+	if err != nil {
 		return nil, fmt.Errorf("select stored versions: %w", err)
 	}
 	versionsByKey := make(map[Key]Record, len(versions))

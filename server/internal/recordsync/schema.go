@@ -1,13 +1,14 @@
 package recordsync
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"zonebell/server/internal/instant"
@@ -21,6 +22,9 @@ var validateFormats = openapi3.WithStringFormatValidators(map[string]openapi3.St
 	"date-time": openapi3.NewCallbackValidator(validateInstant),
 })
 
+// replaceInvalidUnicode decodes half an emoji, which a truncated JavaScript string can end in, as U+FFFD.
+var replaceInvalidUnicode = jsontext.AllowInvalidUTF8(true)
+
 // recordSchema contains the rules for one kind of record.
 type recordSchema struct {
 	kind   Kind
@@ -32,10 +36,13 @@ type recordSchema struct {
 }
 
 // decodeRecord validates and normalizes rawRecord. Its errors name a field and a rule, never a value.
-func (s recordSchema) decodeRecord(rawRecord json.RawMessage) (Record, error) {
-	var fields map[string]any
-	if err := json.Unmarshal(rawRecord, &fields); err != nil {
-		return Record{}, errors.New("the record is not a JSON object with finite numbers")
+func (s recordSchema) decodeRecord(rawRecord []byte) (Record, error) {
+	// The json package has a fast path for *any, but not for a pointer to a map.
+	var value any
+	err := json.Unmarshal(rawRecord, &value, replaceInvalidUnicode)
+	fields, isObject := value.(map[string]any)
+	if err != nil || !isObject {
+		return Record{}, errors.New("the record is not a JSON object with unique names and finite numbers")
 	}
 	isTombstone := fields["deleted"] == true
 	if isTombstone {
@@ -58,7 +65,7 @@ func (s recordSchema) decodeRecord(rawRecord json.RawMessage) (Record, error) {
 	if text, ok := fields["updatedAt"].(string); ok {
 		updatedAt, _ = instant.Parse(text)
 	}
-	payload, err := json.Marshal(fields)
+	payload, err := json.Marshal(&value, json.Deterministic(true))
 	if err != nil {
 		return Record{}, fmt.Errorf("encode record: %w", err)
 	}

@@ -14,6 +14,9 @@ SELECT deleted_at IS NOT NULL, live_record_count FROM accounts WHERE id = $1 FOR
 //
 // It must follow LockAccountSQL as a separate statement, so that its snapshot includes the push that
 // held the lock before. That makes the order of synced_at the order of the commits.
+//
+// The subqueries around the arrays hide their lengths from the planner, which would otherwise plan
+// every small push anew, at a higher cost than executing it.
 const UpsertRecordsSQL = `
 WITH clock AS (
     SELECT greatest(last_synced_at, statement_timestamp()) AS started_at FROM accounts WHERE id = $1
@@ -21,23 +24,19 @@ WITH clock AS (
     INSERT INTO records (account_id, kind, id, updated_at, deleted, payload, synced_at)
     SELECT $1, kind::record_kind, id, updated_at, deleted, payload,
         (SELECT started_at FROM clock) + ordinality * interval '1 microsecond'
-    FROM unnest($2::text[], $3::uuid[], $4::timestamptz[], $5::boolean[], $6::json[])
-        WITH ORDINALITY AS pushed (kind, id, updated_at, deleted, payload, ordinality)
+    FROM unnest(
+        (SELECT $2::text[]), (SELECT $3::uuid[]), (SELECT $4::timestamptz[]),
+        (SELECT $5::boolean[]), (SELECT $6::json[])
+    ) WITH ORDINALITY AS pushed (kind, id, updated_at, deleted, payload, ordinality)
     ON CONFLICT (account_id, id, kind) DO UPDATE
-    SET updated_at = excluded.updated_at, deleted = excluded.deleted,
-        payload = excluded.payload, synced_at = excluded.synced_at
+    SET updated_at = excluded.updated_at, deleted = excluded.deleted, payload = excluded.payload,
+        synced_at = excluded.synced_at, was_live = NOT records.deleted
     WHERE excluded.updated_at > records.updated_at
-    RETURNING kind, id, deleted, synced_at
-), changes AS (
-    -- The subquery reads the records as they were before the upsert.
-    SELECT synced_at, NOT deleted AS is_live, (
-        SELECT NOT deleted FROM records WHERE account_id = $1 AND id = stored.id AND kind = stored.kind
-    ) AS was_live
-    FROM stored
+    RETURNING synced_at, NOT deleted AS is_live, was_live
 ), totals AS (
     SELECT max(synced_at) AS last_synced_at,
         count(*) FILTER (WHERE is_live) - count(*) FILTER (WHERE was_live) AS live_count_change
-    FROM changes
+    FROM stored
     HAVING count(*) > 0
 )
 UPDATE accounts
@@ -60,12 +59,6 @@ LEFT JOIN (
 ) AS page ON true
 WHERE accounts.id = $1
 ORDER BY page.synced_at`
-
-// selectVersionsSQL lists the stored versions of account $1 for the kinds $2 and ids $3.
-const selectVersionsSQL = `
-SELECT records.kind, records.id, updated_at, deleted
-FROM unnest($2::text[], $3::uuid[]) AS pushed (kind, id)
-JOIN records ON account_id = $1 AND records.id = pushed.id AND records.kind = pushed.kind::record_kind`
 
 // eraseRecordsSQL deletes the records of account $1. The notification makes connected devices pull.
 const eraseRecordsSQL = `
