@@ -50,6 +50,10 @@
         scrollbar-width: none;
         text-rendering: geometricPrecision;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         position: relative;
         display: flex;

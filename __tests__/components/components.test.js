@@ -14,6 +14,7 @@ import { TextField } from '../../src/components/TextField';
 import { showToast, ToastHost } from '../../src/components/Toast';
 import { i18n } from '../../src/i18n/i18n';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
+import { pressControl } from '../../test/renderApp';
 
 function renderThemed(element) {
   return render(
@@ -25,18 +26,12 @@ function renderThemed(element) {
   );
 }
 
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
-
-beforeEach(() => jest.useFakeTimers());
-
 describe('Button', () => {
   it('ignores a press while it is loading', async () => {
     const onPress = jest.fn();
     await renderThemed(<Button loading label="Save" onPress={onPress} />);
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(onPress).not.toHaveBeenCalled();
   });
@@ -90,7 +85,7 @@ describe('SearchField', () => {
       <SearchField label="Search" value="tokyo" onChangeText={onChangeText} />,
     );
 
-    await pressButton('Clear search');
+    await pressControl('Clear search');
 
     expect(onChangeText).toHaveBeenCalledWith('');
   });
@@ -111,7 +106,7 @@ describe('ConfirmDialog', () => {
       />,
     );
 
-    await pressButton(buttonName);
+    await pressControl(buttonName);
 
     expect(results).toEqual([expected]);
   });
@@ -125,7 +120,7 @@ describe('showToast', () => {
       showToast({ message: 'Deleted', actionLabel: 'Undo', onAction }),
     );
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(onAction).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Deleted')).toBeNull();

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { buildOverviewAgenda, buildRangeAgenda } from '../domain/agenda';
-import { describeReminder, findReminderPlace } from '../domain/reminderDetail';
+import { describeReminder } from '../domain/reminderDetail';
 import { selectAlertStatus } from './notifications/alertStatusSlice';
 import {
   selectPendingOccurrences,
@@ -12,10 +12,6 @@ import {
 
 export function selectHasReminders(state) {
   return selectReminders(state).length > 0;
-}
-
-export function selectReminderPlace(state, reminder) {
-  return findReminderPlace(selectRecords(state), reminder);
 }
 
 export const selectOverviewAgenda = createSelector(

@@ -22,6 +22,7 @@ export function Banner({
   tone = 'warning',
   icon = TONE_ICONS[tone],
   actionLabel,
+  actionAccessibilityLabel,
   onAction,
   onClose,
   style,
@@ -47,6 +48,7 @@ export function Banner({
         {actionLabel ? (
           <TextButton
             label={actionLabel}
+            accessibilityLabel={actionAccessibilityLabel}
             color={foreground}
             textVariant="captionStrong"
             onPress={onAction}
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     borderRadius: radii.card,
   },
-  // The action wraps below the message when it needs over 40% of the width.
+  // The action wraps below the message when it needs over 55% of the width.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -86,7 +88,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: '60%',
+    flexBasis: '45%',
     paddingVertical: 10,
     paddingRight: spacing.sm,
   },

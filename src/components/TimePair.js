@@ -9,42 +9,58 @@ import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { DayNightIcon } from './DayNightIcon';
 import { Text } from './Text';
 
-function TimeColumn({ time, zoneLabel, captions, color, large }) {
+function ZonedTime({ time, zoneLabel, color, large }) {
   const styles = useStyles();
   const { splitTime } = useFormatters();
   const { digits, dayPeriod, isDayPeriodFirst } = splitTime(time);
+  const dayPeriodText = dayPeriod && (
+    <Text
+      variant="captionStrong"
+      color={color}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {dayPeriod}
+    </Text>
+  );
 
   return (
-    <View style={styles.column}>
-      <View style={styles.timeLine}>
-        <View style={[styles.clock, isDayPeriodFirst && styles.reversed]}>
-          <Text
-            variant={large ? 'timeLarge' : 'time'}
-            color={color}
-            maxFontSizeMultiplier={large ? 1 : COMPACT_FONT_SCALE}
-          >
-            {digits}
-          </Text>
-          {dayPeriod ? (
-            <Text
-              variant="captionStrong"
-              color={color}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {dayPeriod}
-            </Text>
-          ) : null}
-        </View>
-        <Text variant="captionMedium" color="onSurfaceVariant">
+    <View style={[styles.time, dayPeriod && styles.condensedTime]}>
+      {isDayPeriodFirst ? dayPeriodText : null}
+      <Text
+        variant={large ? 'timeLarge' : 'time'}
+        color={color}
+        maxFontSizeMultiplier={large ? 1 : COMPACT_FONT_SCALE}
+      >
+        {digits}
+      </Text>
+      {/* Large digits are tall enough for the two labels to stack. */}
+      <View style={!large && styles.inlineLabels}>
+        {isDayPeriodFirst ? null : dayPeriodText}
+        <Text
+          variant="captionMedium"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {zoneLabel}
         </Text>
       </View>
-      <View style={styles.captionLine}>
-        <DayNightIcon time={time} />
-        <Text variant="caption" color="onSurfaceVariant" style={styles.caption}>
-          {captions.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+    </View>
+  );
+}
+
+function Caption({ time, parts }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.caption}>
+      <DayNightIcon time={time} />
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        style={styles.captionText}
+      >
+        {parts.filter(Boolean).join(' · ')}
+      </Text>
     </View>
   );
 }
@@ -67,63 +83,64 @@ export function TimePair({
   const { formatWeekday } = useFormatters();
   const local = convertUtcToWallTime(dueMs, deviceZone);
   const target = convertUtcToWallTime(dueMs, tz);
+  const targetParts = [
+    getZoneCity(tz, i18n.language),
+    (large || target.date !== local.date) && formatWeekday(target.date),
+  ];
+  const localParts = [
+    floating && t('common.whereverIAm'),
+    localCaption ?? getZoneCity(deviceZone, i18n.language),
+    large && formatWeekday(local.date),
+  ];
 
   return (
     <View style={styles.pair}>
-      {floating ? null : (
-        <>
-          <TimeColumn
+      <View style={styles.line}>
+        {floating ? null : (
+          <ZonedTime
             time={target.time}
             zoneLabel={getZoneAbbreviation(tz, dueMs)}
-            captions={[
-              getZoneCity(tz, i18n.language),
-              (large || target.date !== local.date) &&
-                formatWeekday(target.date),
-            ]}
             color="onSurface"
             large={large}
           />
-          <View style={styles.divider} />
-        </>
-      )}
-      <TimeColumn
-        time={local.time}
-        zoneLabel={t('common.local')}
-        captions={[
-          floating && t('common.whereverIAm'),
-          localCaption ?? getZoneCity(deviceZone, i18n.language),
-          large && formatWeekday(local.date),
-        ]}
-        color="primary"
-        large={large}
-      />
+        )}
+        <ZonedTime
+          time={local.time}
+          zoneLabel={t('common.local')}
+          color="primary"
+          large={large}
+        />
+      </View>
+      <View style={styles.line}>
+        {floating ? null : <Caption time={target.time} parts={targetParts} />}
+        <Caption time={local.time} parts={localParts} />
+      </View>
+      {floating ? null : <View style={styles.divider} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  pair: { flexDirection: 'row' },
-  column: { flex: 1, gap: 1 },
+  pair: { gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 20 },
   divider: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '50%',
     width: 1,
-    marginLeft: spacing.sm,
-    marginRight: spacing.md,
+    marginLeft: -3,
     backgroundColor: colors.outlineVariant,
   },
-  timeLine: {
+  time: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  clock: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 3,
-    maxWidth: '100%',
-  },
-  reversed: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
-  captionLine: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  caption: { flex: 1 },
+  condensedTime: { columnGap: spacing.xs },
+  inlineLabels: { flexDirection: 'row', gap: 6 },
+  caption: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  captionText: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -20,6 +21,24 @@ const TONE_ICONS = {
   error: 'alert-circle',
 };
 
+const heightListeners = new Set();
+let toastHeight = 0;
+
+function setToastHeight(height) {
+  toastHeight = height;
+  heightListeners.forEach(listener => listener());
+}
+
+function subscribeToHeight(listener) {
+  heightListeners.add(listener);
+  return () => heightListeners.delete(listener);
+}
+
+/** The height of the visible toast, or 0, for a control that it would cover. */
+export function useToastHeight() {
+  return useSyncExternalStore(subscribeToHeight, () => toastHeight);
+}
+
 /** `tone` is 'success', 'warning' or 'error'; without one the toast has no icon. */
 export function showToast({ message, actionLabel, onAction, tone }) {
   Toast.show({
@@ -32,6 +51,7 @@ export function showToast({ message, actionLabel, onAction, tone }) {
 
 function ToastMessage({ message, actionLabel, onAction, tone }) {
   const styles = useStyles();
+  useEffect(() => () => setToastHeight(0), []);
 
   function handleAction() {
     Toast.hide();
@@ -39,7 +59,10 @@ function ToastMessage({ message, actionLabel, onAction, tone }) {
   }
 
   return (
-    <View style={styles.toast}>
+    <View
+      style={styles.toast}
+      onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
+    >
       {TONE_ICONS[tone] ? <Icon name={TONE_ICONS[tone]} color={tone} /> : null}
       <Text style={styles.message}>{message}</Text>
       {actionLabel ? (

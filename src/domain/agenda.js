@@ -1,5 +1,6 @@
 /** The rows of the Schedule's views. */
 import { addDays } from './calendar';
+import { isInRange } from './calendarPage';
 import { createOccurrenceId } from './occurrenceId';
 import {
   describeDueDate,
@@ -189,17 +190,15 @@ function listUpcomingEntries(records, timeRange, context) {
  *
  * @returns {AgendaSection[]}
  */
-export function buildRangeAgenda(
-  records,
-  pendingOccurrences,
-  { fromDate, toDate },
-  context,
-) {
+export function buildRangeAgenda(records, pendingOccurrences, range, context) {
+  const { fromDate, toDate } = range;
   const { nowMs, deviceZone } = context;
   const startMs = convertWallTimeToUtc(fromDate, '00:00', deviceZone);
   const endMs = convertWallTimeToUtc(addDays(toDate, 1), '00:00', deviceZone);
   const pendingEntries = pendingOccurrences
-    .filter(({ dueMs }) => dueMs >= startMs && dueMs < endMs)
+    .filter(occurrence =>
+      isInRange(getLocalDate(occurrence, deviceZone), range),
+    )
     .map(occurrence => createPendingEntry([occurrence]));
   const upcomingEntries = listUpcomingEntries(
     records,

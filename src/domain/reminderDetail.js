@@ -6,18 +6,11 @@ import {
   isResolved,
   listNextOccurrences,
 } from './occurrences';
-import { isLive } from './records';
-import { getRecord } from './recordTable';
-import { findReminderOffsetChange } from './reminderOffsetChange';
+import { getLivePlace } from './placeChanges';
+import { listOffsetChanges } from './reminderOffsetChange';
 import { getEffectiveZone } from './reminderSchedule';
 
 const NEXT_OCCURRENCE_COUNT = 5;
-
-/** The place of `reminder`, or null when it has none or the place is deleted. */
-export function findReminderPlace(records, { placeId }) {
-  const place = placeId ? getRecord(records.places, placeId) : undefined;
-  return isLive(place) ? place : null;
-}
 
 function findLiveOccurrence(records, target, context) {
   const occurrence = findOccurrence(records, target, context);
@@ -60,15 +53,11 @@ export function describeReminder(records, pendingOccurrences, target, context) {
 
   return {
     reminder,
-    place: findReminderPlace(records, reminder),
+    place: getLivePlace(records, reminder.placeId),
     occurrence,
     displayedTime: occurrence ?? getNominalTime(reminder, context),
     nextOccurrences,
-    offsetChange: findReminderOffsetChange(
-      reminder,
-      dueTimes,
-      context.deviceZone,
-    ),
+    offsetChanges: listOffsetChanges(reminder, dueTimes, context.deviceZone),
     skippableOccurrence: reminder.recurrence ? next : null,
     hasEnded:
       !reminder.paused && !latestPending && nextOccurrences.length === 0,

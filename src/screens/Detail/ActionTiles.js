@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     gap: 1,
     paddingVertical: 10,
   },
-  wideTile: { flexBasis: '40%' },
+  wideTile: { flexBasis: '40%', paddingVertical: 6 },
 });

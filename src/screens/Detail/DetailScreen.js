@@ -14,8 +14,10 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import { ActionTiles } from './ActionTiles';
 import { DetailTitle } from './DetailTitle';
+import { DirectionsSheet } from './DirectionsSheet';
 import { NextOccurrences } from './NextOccurrences';
 import { OffsetChangeNotice } from './OffsetChangeNotice';
+import { PlaceCard } from './PlaceCard';
 import { ResolveButtons } from './ResolveButtons';
 import { SnoozeSheet } from './SnoozeSheet';
 import { TimeCard } from './TimeCard';
@@ -48,7 +50,7 @@ export function DetailScreen({ navigation, route }) {
   if (!detail) {
     return <DeletedReminder onBack={() => navigation.goBack()} />;
   }
-  const { reminder, occurrence, offsetChange } = detail;
+  const { reminder, occurrence, offsetChanges, place } = detail;
 
   function closeSheet() {
     setOpenSheet(null);
@@ -87,8 +89,13 @@ export function DetailScreen({ navigation, route }) {
           message={t('detail.state.ended')}
         />
       ) : null}
-      {offsetChange ? <OffsetChangeNotice {...offsetChange} /> : null}
+      {offsetChanges.map(change => (
+        <OffsetChangeNotice key={change.affectedDueTimes[0]} {...change} />
+      ))}
       <NextOccurrences detail={detail} />
+      {place ? (
+        <PlaceCard place={place} onPress={() => setOpenSheet('directions')} />
+      ) : null}
       {reminder.notes ? (
         <Card title={t('detail.notes')}>
           <Text selectable variant="paragraph">
@@ -104,6 +111,9 @@ export function DetailScreen({ navigation, route }) {
       </IconCaption>
       {openSheet === 'snooze' && occurrence ? (
         <SnoozeSheet occurrence={occurrence} onClose={closeSheet} />
+      ) : null}
+      {openSheet === 'directions' && place ? (
+        <DirectionsSheet place={place} onClose={closeSheet} />
       ) : null}
     </Screen>
   );

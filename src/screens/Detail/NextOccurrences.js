@@ -10,7 +10,7 @@ import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
 
-function OccurrenceRow({ occurrence, shiftMin }) {
+function OccurrenceRow({ occurrence, shiftMin = 0 }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { describeDueTime, formatLocalDate, formatZonedTime } =
@@ -60,7 +60,7 @@ function OccurrenceRow({ occurrence, shiftMin }) {
 
 export function NextOccurrences({ detail }) {
   const { t } = useTranslation();
-  const { reminder, occurrence, nextOccurrences, offsetChange } = detail;
+  const { reminder, occurrence, nextOccurrences, offsetChanges } = detail;
   const total = nextOccurrences.length;
   const repeatsTimeCard =
     !reminder.recurrence && nextOccurrences[0]?.id === occurrence?.id;
@@ -79,9 +79,9 @@ export function NextOccurrences({ detail }) {
             key={next.id}
             occurrence={next}
             shiftMin={
-              offsetChange?.affectedDueTimes.includes(next.dueMs)
-                ? offsetChange.shiftMin
-                : 0
+              offsetChanges.find(change =>
+                change.affectedDueTimes.includes(next.dueMs),
+              )?.shiftMin
             }
           />
         ))}

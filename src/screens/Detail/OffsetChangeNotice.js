@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToday } from '../../hooks/useToday';
 
-/** Takes the result of `findOffsetChange` as props. */
+/** Takes one result of `listOffsetChanges` as props. */
 export function OffsetChangeNotice({
   zone,
   transitionMs,

@@ -38,7 +38,7 @@ export function ResolveButtons({ occurrence }) {
     return (
       <Banner
         tone={status === 'done' ? 'success' : 'primary'}
-        message={`${t(`common.status.${status}`)} · ${date}`}
+        message={t(`common.status.${status}`)}
         actionLabel={isRestorable ? t('detail.restore') : null}
         style={styles.outcome}
         onAction={() => dispatch(restoreOccurrence(target))}
@@ -49,7 +49,7 @@ export function ResolveButtons({ occurrence }) {
     <ButtonRow>
       {status === 'pending' ? (
         <Button
-          variant="neutral"
+          variant="tonal"
           label={t('common.dismiss')}
           onPress={() =>
             resolveOccurrence(

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { IconButton } from '../../components/IconButton';
+import { useToastHeight } from '../../components/Toast';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
 
@@ -14,9 +15,11 @@ export const ADD_BUTTON_CLEARANCE = SIZE + 2 * spacing.lg;
 export function AddButton({ onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const toastHeight = useToastHeight();
+  const translateY = toastHeight > 0 ? -toastHeight - spacing.sm : 0;
 
   return (
-    <View style={styles.surface}>
+    <Animated.View style={[styles.surface, { transform: [{ translateY }] }]}>
       <IconButton
         icon="plus"
         size={28}
@@ -25,7 +28,7 @@ export function AddButton({ onPress }) {
         style={styles.button}
         onPress={onPress}
       />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -37,6 +40,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.primary,
     boxShadow: `0 6px 16px ${colors.shadow}`,
+    transitionProperty: 'transform',
+    transitionDuration: '150ms',
   },
   button: { width: SIZE, height: SIZE, borderRadius: RADIUS },
 }));

@@ -74,6 +74,6 @@ export function AgendaList({ sections, header, emptyState }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingVertical: spacing.xs },
-  sectionLabel: { paddingTop: 6, paddingBottom: spacing.sm },
+  sectionLabel: { paddingBottom: spacing.sm },
   clearance: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

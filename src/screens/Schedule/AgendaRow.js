@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectReminderPlace } from '../../application/scheduleSelectors';
+import { selectPlace } from '../../application/placeSelectors';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconCaption } from '../../components/IconCaption';
@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { TimePair } from '../../components/TimePair';
 import { Touchable } from '../../components/Touchable';
 import { getEntryTarget } from '../../domain/agenda';
-import { findReminderOffsetChange } from '../../domain/reminderOffsetChange';
+import { listOffsetChanges } from '../../domain/reminderOffsetChange';
 import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -25,9 +25,10 @@ function useShiftText({ status, reminder, dueMs }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { deviceZone } = useTimeContext();
-  const change =
-    status === 'upcoming' &&
-    findReminderOffsetChange(reminder, [dueMs], deviceZone);
+  const [change] =
+    status === 'upcoming'
+      ? listOffsetChanges(reminder, [dueMs], deviceZone)
+      : [];
   if (!change) {
     return null;
   }
@@ -47,8 +48,8 @@ export const AgendaRow = memo(function AgendaRowContent(entry) {
   const { formatRecurrence, formatRelativeTime } = useFormatters();
   const { describeDueTime, describeSnooze } = useDueTimeText();
   const { nowMs, deviceZone } = useTimeContext();
-  const hasPlace = useSelector(
-    state => selectReminderPlace(state, reminder) !== null,
+  const hasPlace = useSelector(state =>
+    Boolean(selectPlace(state, reminder.placeId)),
   );
   const shiftText = useShiftText(entry);
   const snoozeText =

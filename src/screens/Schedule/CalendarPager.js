@@ -57,11 +57,13 @@ export function CalendarPager({ view, range, onPage, onToday, children }) {
         ) : null}
         <IconButton
           icon="chevron-left"
+          size={26}
           label={t(`schedule.calendar.previous${unit}`)}
           onPress={() => onPage(-1)}
         />
         <IconButton
           icon="chevron-right"
+          size={26}
           label={t(`schedule.calendar.next${unit}`)}
           onPress={() => onPage(1)}
         />

@@ -21,6 +21,7 @@ function AlertProblemBanner({ problem }) {
     permissionDenied: {
       message: t('schedule.banner.notificationsOff'),
       actionLabel: t('schedule.banner.settings'),
+      actionAccessibilityLabel: t('schedule.banner.openSettings'),
       onAction: () => notifier.openSettings('notifications'),
     },
     permissionUnanswered: {
@@ -31,6 +32,7 @@ function AlertProblemBanner({ problem }) {
     channelBlocked: {
       message: t('schedule.banner.channelBlocked'),
       actionLabel: t('schedule.banner.settings'),
+      actionAccessibilityLabel: t('schedule.banner.openSettings'),
       onAction: () => notifier.openSettings('channel'),
     },
     schedulingFailed: {

@@ -80,8 +80,7 @@ export function ScheduleScreen({ navigation }) {
 const styles = StyleSheet.create({
   views: {
     marginHorizontal: spacing.lg,
-    marginTop: 2,
-    marginBottom: spacing.xs,
+    marginVertical: spacing.xs,
   },
   content: { flex: 1 },
 });
