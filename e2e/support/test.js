@@ -2,8 +2,6 @@ import { expect, test as baseTest } from '@playwright/test';
 
 /** Messages that libraries log under react-native-web, whatever the app does. */
 const LIBRARY_MESSAGES = [
-  'props.pointerEvents is deprecated',
-  '"shadow*" style props are deprecated',
   '`useNativeDriver` is not supported',
   // Chromium's own line for a failed request, which the app reports itself.
   'Failed to load resource',

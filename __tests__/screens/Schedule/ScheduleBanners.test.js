@@ -69,7 +69,9 @@ describe('alert problems', () => {
   });
 
   it('asks again after the permission prompt was closed unanswered', async () => {
-    const phone = await renderApp();
+    const phone = await renderApp({
+      notifierStatus: { permission: 'undetermined' },
+    });
     const { state } = phone.services.notifier;
     state.permissionAnswer = 'undetermined';
     await runInAct(() => phone.writeRecords({ reminders: [buildReminder()] }));

@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/tokens';
+import { AdBanner } from './AdBanner';
 import { AddButton } from './AddButton';
 import { CalendarView } from './CalendarView';
 import { DeviceZonePill } from './DeviceZonePill';
@@ -73,6 +74,7 @@ export function ScheduleScreen({ navigation }) {
         )}
         {hasReminders ? <AddButton onPress={openEditor} /> : null}
       </View>
+      <AdBanner />
     </Screen>
   );
 }
