@@ -4,10 +4,8 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
-	openapimiddleware "github.com/oapi-codegen/echo-v5-middleware"
 	"github.com/prometheus/client_golang/prometheus"
 	"gorm.io/gorm"
 
@@ -68,9 +66,7 @@ func newRouter(options Options, document *openapi3.T, handlers *handlers, stream
 		limitSearch  = limitRate(options.Config.SearchRequestsPerMinute, time.Minute, identifyByAddress)
 		// The validator reads the whole body, so a body limit must precede it.
 		limitBody = middleware.BodyLimit(maxSmallBodyByteCount)
-		validate  = openapimiddleware.OapiRequestValidatorWithOptions(document, &openapimiddleware.Options{
-			Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-		})
+		validate  = validateRequests(document)
 	)
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{
 		OperationMiddlewares: map[string][]echo.MiddlewareFunc{
