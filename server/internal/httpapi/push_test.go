@@ -179,6 +179,15 @@ func TestPushOf501RecordsStoresNothing(t *testing.T) {
 	assert.Zero(t, server.countRows("records"))
 }
 
+func TestPushStopsDecodingAtFirstRecordOverLimit(t *testing.T) {
+	device := startServer(t).newDevice()
+	body := `{"places":[` + strings.Repeat("0,", 501) + `malformed`
+
+	response := device.send(http.MethodPost, "/sync/push", strings.NewReader(body))
+
+	assertErrorResponse(t, response, http.StatusRequestEntityTooLarge, "payload_too_large")
+}
+
 func TestPushRejectsBodyOver8MB(t *testing.T) {
 	device := startServer(t).newDevice()
 	body := `{"reminders":[` + strings.Repeat(" ", 8<<20) + `]}`
