@@ -1,3 +1,8 @@
+export function createFakeFile(text) {
+  const byteCount = new TextEncoder().encode(text).length;
+  return { name: 'backup.json', byteCount, readText: async () => text };
+}
+
 export function createFakeFiles() {
   /** `pickedText` is the file that the picker returns; null cancels. */
   const state = { sharedFiles: [], pickedText: null };
@@ -7,12 +12,9 @@ export function createFakeFiles() {
       return true;
     },
     async pickFile() {
-      const text = state.pickedText;
-      if (text === null) {
-        return null;
-      }
-      const byteCount = new TextEncoder().encode(text).length;
-      return { name: 'backup.json', byteCount, readText: async () => text };
+      return state.pickedText === null
+        ? null
+        : createFakeFile(state.pickedText);
     },
 
     state,

@@ -27,6 +27,12 @@ function setNextWallDate(reminder, context) {
     : reminder;
 }
 
+function clearPartialCoordinates(place) {
+  return place.lat === null || place.lon === null
+    ? { ...place, lat: null, lon: null }
+    : place;
+}
+
 function isBacklog(record, reminder, now) {
   return (
     record.status === 'upcoming' &&
@@ -48,7 +54,8 @@ function getResolvedAt(record, now) {
 }
 
 function getTitleSnapshot({ titleSnapshot, deleted }, reminder) {
-  return titleSnapshot || deleted || !reminder ? titleSnapshot : reminder.title;
+  const isMissing = !deleted && titleSnapshot.trim() === '';
+  return isMissing && reminder ? reminder.title : titleSnapshot;
 }
 
 function getDueKey({ reminderId, dueUtc, tz }) {
@@ -116,6 +123,6 @@ export function normalizeBackup(records, backup, context) {
   return {
     reminders,
     occurrences: keepLatestVersions(occurrences),
-    places: keepLatestVersions(backup.places),
+    places: keepLatestVersions(backup.places).map(clearPartialCoordinates),
   };
 }

@@ -1,6 +1,11 @@
 /* global TextEncoder */
 import { addDerivedFields } from '../derivedFields';
-import { formatInstant, listLiveRecords, mapRecordKinds } from '../records';
+import {
+  formatInstant,
+  isLive,
+  listLiveRecords,
+  mapRecordKinds,
+} from '../records';
 import { listRecords } from '../recordTable';
 import { convertUtcToWallTime } from '../zones';
 import {
@@ -18,6 +23,15 @@ function countBytes(text) {
 
 function countRecords({ reminders, occurrences, places }) {
   return reminders.length + occurrences.length + places.length;
+}
+
+/** A backup may be shared, so it must not reveal text that the user deleted. */
+function eraseDeletedText(occurrence) {
+  return occurrence.deleted ? { ...occurrence, titleSnapshot: '' } : occurrence;
+}
+
+function countLiveRecords(recordList) {
+  return recordList.filter(isLive).length;
 }
 
 /** Newest first, except that tombstones in the past, which show nowhere, are last. */
@@ -73,7 +87,7 @@ function serializeWithinLimits(file) {
 export function serializeBackup(records, context) {
   const { nowMs, deviceZone } = context;
   const reminders = listLiveRecords(records.reminders);
-  const occurrences = listRecords(records.occurrences);
+  const occurrences = listRecords(records.occurrences).map(eraseDeletedText);
   const { file, text } = serializeWithinLimits({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
@@ -87,6 +101,7 @@ export function serializeBackup(records, context) {
     fileName: `zonebell-backup-${date}.json`,
     text,
     recordCounts: mapRecordKinds(kind => file[kind].length),
-    omittedCount: occurrences.length - file.occurrences.length,
+    omittedCount:
+      countLiveRecords(occurrences) - countLiveRecords(file.occurrences),
   };
 }

@@ -80,5 +80,9 @@ export function FilterBar({ filter, onChange }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
+  chips: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
@@ -14,11 +14,12 @@ export function RecentsHeader({ entryCount, selection }) {
     return (
       <TabHeader title={t('navigation.recents')}>
         {entryCount > 0 ? (
-          <TextButton
-            label={t('recents.select')}
-            style={styles.lastControl}
-            onPress={selection.selectNone}
-          />
+          <View style={styles.lastControl}>
+            <TextButton
+              label={t('recents.select')}
+              onPress={selection.selectNone}
+            />
+          </View>
         ) : null}
       </TabHeader>
     );

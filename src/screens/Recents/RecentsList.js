@@ -33,7 +33,7 @@ export function RecentsList({
 
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [filter]);
 
   return (

@@ -5,6 +5,10 @@ import { selectTimeContext } from '../../application/selectors';
 import { convertUtcToWallTime, getZoneAbbreviation } from '../../domain/zones';
 import { useFormatters } from '../../hooks/useFormatters';
 
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** '17:00 JST · 09:00 local', with the target weekday when the dates differ. */
 export function useTimesText({ record, floating, dueMs, tz }) {
   const { t } = useTranslation();
@@ -19,8 +23,8 @@ export function useTimesText({ record, floating, dueMs, tz }) {
   const key = target.date === local.date ? 'sameDate' : 'otherDate';
   return t(`recents.times.${key}`, {
     weekday: formatWeekday(target.date),
-    target: formatTime(target.time),
+    target: preventLineBreaks(formatTime(target.time)),
     abbreviation: getZoneAbbreviation(tz, dueMs),
-    local: formatTime(local.time),
+    local: preventLineBreaks(formatTime(local.time)),
   });
 }
