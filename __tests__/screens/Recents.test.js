@@ -62,6 +62,12 @@ function typeQuery(query) {
   return fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
 
+async function openDateSheet() {
+  // Under Jest, the bottom sheet warns that its scroll view has no native handle.
+  jest.spyOn(console, 'warn').mockImplementation();
+  await pressControl('Filter by date');
+}
+
 async function selectRows(...titles) {
   await pressControl('Select');
   for (const title of titles) {
@@ -209,7 +215,7 @@ describe('filters', () => {
   it('narrows the list to the last 7 days', async () => {
     await openRecents();
 
-    await pressControl('Filter by date');
+    await openDateSheet();
     await pressControl('Last 7 days', 'radio');
 
     expect(listRowTitles()).toEqual(['Invoice', 'Dentist', 'Visa run']);
@@ -218,7 +224,7 @@ describe('filters', () => {
   it('includes both ends of a chosen date range', async () => {
     await openRecents();
 
-    await pressControl('Filter by date');
+    await openDateSheet();
     await pressControl('From, Any date');
     await fireEvent.changeText(
       screen.getByTestId('date-dialog', { includeHiddenElements: true }),
@@ -357,8 +363,8 @@ describe('selection', () => {
   });
 
   it("ends with Android's back button", async () => {
-    await openRecents();
     jest.replaceProperty(Platform, 'OS', 'android');
+    await openRecents();
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await selectRows('Invoice');
     const [, handleBackPress] = addListener.mock.lastCall;

@@ -2,6 +2,7 @@ import { buildBackupText } from '../../test/backups';
 import { buildId, buildOccurrence, buildReminder } from '../../test/builders';
 import { restoreFromFile } from '../support/backup';
 import { defineScreenshots } from '../support/screenshots';
+import { pressButton } from '../support/settings';
 
 const LONG_TITLE_REMINDER = buildReminder({
   title:
@@ -16,10 +17,6 @@ const SHORT_TITLE_REMINDER = buildReminder({
   wallDate: '2027-03-09',
   wallTime: '11:30',
 });
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openRecents({ page, t }) {
   return page.getByRole('tab', { name: t('navigation.recents') }).click();
@@ -36,7 +33,7 @@ function defineSampleState(interact) {
 }
 
 async function selectTwoRows({ page, t }) {
-  await clickButton(page, t('recents.select'));
+  await pressButton({ page, t }, 'recents.select');
   await page.getByRole('checkbox').nth(1).click();
   await page.getByRole('checkbox').nth(2).click();
 }
@@ -53,7 +50,7 @@ async function openLongRows({ page, t }) {
     ],
   });
   await restoreFromFile({ page, t }, text);
-  await clickButton(page, t('backup.merge'));
+  await pressButton({ page, t }, 'backup.merge');
   await openRecents({ page, t });
 }
 
@@ -63,17 +60,17 @@ defineScreenshots('recents', {
   selection: defineSampleState(selectTwoRows),
   deleted: defineSampleState(async ({ page, t }) => {
     await selectTwoRows({ page, t });
-    await clickButton(page, t('recents.deleteSelected'));
+    await pressButton({ page, t }, 'recents.deleteSelected');
   }),
   'no-results': defineSampleState(({ page }) =>
     page.getByRole('searchbox').fill('dentist'),
   ),
   'date-sheet': defineSampleState(({ page, t }) =>
-    clickButton(page, t('recents.dates.title')),
+    pressButton({ page, t }, 'recents.dates.title'),
   ),
   filtered: defineSampleState(async ({ page, t }) => {
     const presetName = t('recents.dates.lastDays', { dayCount: 7 });
-    await clickButton(page, t('recents.dates.title'));
+    await pressButton({ page, t }, 'recents.dates.title');
     await page.getByRole('radio', { name: presetName }).click();
     await page
       .getByRole('radio', { name: t('common.status.done'), exact: true })

@@ -9,17 +9,14 @@ import {
   parseBackupRecord,
 } from '../domain/backup/parsing';
 import { serializeBackup } from '../domain/backup/serialization';
-import { EMPTY_RECORDS, mapRecordKinds } from '../domain/records';
+import { EMPTY_RECORDS, RECORD_KINDS } from '../domain/records';
 import { reconcileRecords } from './reconcileRecords';
 import { readTimeContext, selectRecords } from './selectors';
 import { replaceUnreadableStorage } from './storage/storageThunks';
+import { mapInTimeSlices } from './timeSlicing';
 import { commitUserAction } from './userAction';
 
-const VALIDATION_CHUNK_SIZE = 250;
-
-function yieldToEventLoop() {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
+const RECORDS_PER_PROGRESS_STEP = 250;
 
 /** Resolves `{ fileName, text, recordCounts, omittedCount }`. */
 export function createBackup() {
@@ -39,31 +36,38 @@ export function shareBackup() {
   };
 }
 
+async function parseBackup(text, { onProgress, signal }) {
+  const { exportedAt, recordCount, valuesByKind } = parseBackupEnvelope(text);
+  const backup = { exportedAt };
+  let parsedCount = 0;
+  for (const kind of RECORD_KINDS) {
+    const entries = valuesByKind[kind].entries();
+    backup[kind] = await mapInTimeSlices(entries, ([index, value]) => {
+      if (signal?.aborted) {
+        throw new Error(`backup parsing aborted: parsedCount=${parsedCount}`);
+      }
+      parsedCount += 1;
+      if (parsedCount % RECORDS_PER_PROGRESS_STEP === 0) {
+        onProgress?.(parsedCount / recordCount);
+      }
+      return parseBackupRecord(kind, index, value);
+    });
+  }
+  return backup;
+}
+
 /**
- * Validates a whole file and changes nothing. Rejects with InvalidBackupError,
- * or with the error of `file.readText`.
+ * Validates a whole file, changes nothing, and resolves `{ backup, summary }`.
+ * Rejects with InvalidBackupError, with the error of `file.readText`, or once
+ * `options.signal` is aborted.
  *
  * @param {{ byteCount: number, readText: () => Promise<string> }} file
  * @param {{ onProgress?: (fraction: number) => void, signal?: AbortSignal }} [options]
- * @returns A thunk that resolves `{ backup, summary }`, or null once aborted.
  */
-export function readBackup(file, { onProgress, signal } = {}) {
+export function readBackup(file, options = {}) {
   return async (dispatch, getState, { clock }) => {
     assertBackupSize(file.byteCount);
-    const { exportedAt, entries } = parseBackupEnvelope(await file.readText());
-
-    const backup = { exportedAt, ...mapRecordKinds(() => []) };
-    for (const [index, entry] of entries.entries()) {
-      if (index > 0 && index % VALIDATION_CHUNK_SIZE === 0) {
-        onProgress?.(index / entries.length);
-        await yieldToEventLoop();
-      }
-      if (signal?.aborted) {
-        return null;
-      }
-      backup[entry.kind].push(parseBackupRecord(entry));
-    }
-
+    const backup = await parseBackup(await file.readText(), options);
     const records = selectRecords(getState());
     const context = readTimeContext(getState(), clock);
     return { backup, summary: summarizeImport(records, backup, context) };

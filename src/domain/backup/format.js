@@ -1,7 +1,7 @@
 export const BACKUP_FORMAT = 'reminders-export';
 export const BACKUP_VERSION = 1;
 
-export const MAX_BACKUP_MEGABYTES = 50;
+const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 export const MAX_BACKUP_RECORD_COUNT = 100000;
 
@@ -23,6 +23,10 @@ export function assertBackupSize(byteCount) {
   if (byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new InvalidBackupError('tooLarge', { limit: MAX_BACKUP_MEGABYTES });
   }
+}
+
+export function countRecords({ reminders, occurrences, places }) {
+  return reminders.length + occurrences.length + places.length;
 }
 
 export function assertRecordCount(recordCount) {

@@ -7,6 +7,7 @@ import {
   assertRecordCount,
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  countRecords,
   InvalidBackupError,
 } from './format';
 
@@ -34,7 +35,7 @@ function parseJson(text) {
 /**
  * Checks everything but the records, each of which `parseBackupRecord` checks.
  *
- * @returns {{ exportedAt: ?string, entries: { kind: string, index: number, value: * }[] }}
+ * @returns {{ exportedAt: ?string, recordCount: number, valuesByKind: object }}
  * @throws {InvalidBackupError}
  */
 export function parseBackupEnvelope(text) {
@@ -51,17 +52,15 @@ export function parseBackupEnvelope(text) {
   if (missingKind) {
     throw new InvalidBackupError('missingList', { field: missingKind });
   }
-  assertRecordCount(
-    RECORD_KINDS.reduce((count, kind) => count + file[kind].length, 0),
-  );
+  const recordCount = countRecords(file);
+  assertRecordCount(recordCount);
 
   // `exportedAt` is only displayed, so a bad one does not cost the user a backup.
   const exportTime = instantSchema.required().validate(file.exportedAt);
   return {
     exportedAt: exportTime.error ? null : exportTime.value,
-    entries: RECORD_KINDS.flatMap(kind =>
-      file[kind].map((value, index) => ({ kind, index, value })),
-    ),
+    recordCount,
+    valuesByKind: mapRecordKinds(kind => file[kind]),
   };
 }
 
@@ -74,12 +73,12 @@ function findOutOfRangeField(record) {
 }
 
 /**
- * Returns the record of an envelope entry with every field, without unknown
- * ones, and with a canonical zone id.
+ * Returns `value` as a record with every field, without unknown ones, and with a
+ * canonical zone id. `index` locates an error.
  *
  * @throws {InvalidBackupError} Its `field` is empty for a non-object value.
  */
-export function parseBackupRecord({ kind, index, value }) {
+export function parseBackupRecord(kind, index, value) {
   const { value: record, error } = IMPORT_SCHEMAS[kind].validate(value);
   const field = error
     ? error.details[0].path.join('.')

@@ -13,16 +13,13 @@ import {
   assertRecordCount,
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  countRecords,
   MAX_BACKUP_BYTE_COUNT,
   MAX_BACKUP_RECORD_COUNT,
 } from './format';
 
 function countBytes(text) {
   return new TextEncoder().encode(text).length;
-}
-
-function countRecords({ reminders, occurrences, places }) {
-  return reminders.length + occurrences.length + places.length;
 }
 
 /** A backup may be shared, so it must not reveal text that the user deleted. */

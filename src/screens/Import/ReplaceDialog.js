@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectSettings } from '../../application/settingsSlice';
+import { selectIsSyncEnabled } from '../../application/sync/syncSelectors';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Text } from '../../components/Text';
@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 export function ReplaceDialog({ summary, onConfirm, onCancel }) {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
-  const isSyncEnabled = useSelector(state => selectSettings(state).syncEnabled);
+  const isSyncEnabled = useSelector(selectIsSyncEnabled);
   const deletions = RECORD_KINDS.flatMap(kind => {
     const count = summary[kind].replaceDeletionCount;
     return count > 0 ? [t(`backup.count.${kind}`, { count })] : [];
