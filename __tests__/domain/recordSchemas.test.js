@@ -19,6 +19,7 @@ it.each([
 
 it.each([
   ['title', ''],
+  ['title', ' '],
   ['title', 'a'.repeat(121)],
   ['notes', 'a\0b'],
   ['tz', 'Mars/Olympus'],

@@ -37,6 +37,7 @@ function createOptionalTextSchema(limit) {
 /** The server empties the text of a tombstone. */
 function createRequiredTextSchema(limit) {
   return createTextSchema(limit)
+    .pattern(/\S/)
     .required()
     .when('deleted', { is: true, then: Joi.allow('') });
 }
