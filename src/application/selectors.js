@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getLiveReminder, listPendingOccurrences } from '../domain/occurrences';
 import { listLiveRecords } from '../domain/records';
@@ -34,6 +34,8 @@ export const selectTimeContext = createSelector(
     deviceZone,
     lastFloatingDue,
   }),
+  // The default cache would retain the context of every past minute.
+  { memoize: lruMemoize },
 );
 
 /** The domain's TimeContext for thunks, with the exact time of `clock`. */
