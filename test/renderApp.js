@@ -1,17 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-} from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
 import { FakeDateTimeDialog } from './fakes/DateTimeDialog';
 import { FakePlaceMap } from './fakes/PlaceMap';
 import { flushPromises, launchPhone } from './phone';
-
-// The bottom sheet makes Reanimated warn on every render under Jest.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Runs `task`, such as a phone event, and the updates that it causes. */
 export async function runInAct(task) {
