@@ -57,8 +57,10 @@ export function createFakeServer(overrides) {
     return { accountId, token, expiresAt: TOKEN_EXPIRES_AT };
   }
 
-  function listStreams(account) {
-    return [...streams].filter(stream => stream.accountId === account.id);
+  function notifyStreams(account) {
+    [...streams]
+      .filter(stream => stream.accountId === account.id)
+      .forEach(stream => stream.onChange());
   }
 
   /** Returns the rejection code, or undefined when `record` is accepted. */
@@ -102,7 +104,7 @@ export function createFakeServer(overrides) {
     deleteAccount(token) {
       const account = authenticate(token);
       account.isDeleted = true;
-      listStreams(account).forEach(stream => stream.onClose());
+      notifyStreams(account);
     },
 
     pushRecords(token, changes) {
@@ -119,7 +121,7 @@ export function createFakeServer(overrides) {
         return code ? [{ id: record.id, code, message: code }] : [];
       });
       if (writeCount > previousWriteCount) {
-        listStreams(account).forEach(stream => stream.onChange());
+        notifyStreams(account);
       }
       return { rejectedRecords };
     },
