@@ -40,8 +40,8 @@ import {
   syncPhones,
 } from '../../../test/syncedPhones';
 
-const SEED = Number(process.env.SEED ?? 20270309);
-const RUN_COUNT = Number(process.env.RUNS ?? 60);
+const SEED = 20270309;
+const RUN_COUNT = 60;
 const REMINDER_IDS = [buildId(1), buildId(2)];
 
 const reminderIdArbitrary = fc.constantFrom(...REMINDER_IDS);

@@ -6,6 +6,7 @@ import {
   mapRecordKinds,
 } from '../../domain/records';
 import { getRecord, removeRecords } from '../../domain/recordTable';
+import { isWaiting } from '../../domain/sync/outbox';
 import { listChangedIds } from '../../domain/sync/replica';
 import { recordsRemoved, recordsWritten } from '../recordsReducer';
 import { syncPhaseSlice } from './syncPhaseSlice';
@@ -23,12 +24,17 @@ export const recordsRejected = createAction('outbox/rejected');
 /** Stores the changes in the payload in the quarantine. */
 export const recordsQuarantined = createAction('quarantine/stored');
 
+// This and `removeIds` skip the ids that need no change, so that their shards
+// are not written again.
 function queueIds(outbox, ids) {
-  const entries = mapRecordKinds(kind => ids[kind].map(id => ({ id })));
+  const entries = mapRecordKinds(kind =>
+    ids[kind]
+      .filter(id => !isWaiting(getRecord(outbox[kind], id)))
+      .map(id => ({ id })),
+  );
   return applyChanges(outbox, entries);
 }
 
-// Absent ids are skipped, so that their shards are not written again.
 function removeIds(tables, ids) {
   return mapRecordKinds(kind => {
     const table = tables[kind];

@@ -7,7 +7,12 @@ import { findLocalVersion } from './replica';
 // exist, so those reach the server first.
 const PUSH_ORDER = ['occurrences', 'places', 'reminders'];
 
-const listWaitingEntries = createRecordFilter(entry => !entry.rejectionCode);
+/** Whether `entry` exists and belongs in the next push. */
+export function isWaiting(entry) {
+  return entry !== undefined && !entry.rejectionCode;
+}
+
+const listWaitingEntries = createRecordFilter(isWaiting);
 
 export const listRejectedEntries = createRecordFilter(entry =>
   Boolean(entry.rejectionCode),
