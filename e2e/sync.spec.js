@@ -47,6 +47,9 @@ const test = baseTest.extend({
   },
 });
 
+// Each test loads the app in two browsers.
+test.slow();
+
 async function renameReminder(page, title, newTitle) {
   const editor = createEditorDriver(page);
   await openReminder(page, title);
