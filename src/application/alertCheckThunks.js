@@ -12,7 +12,7 @@ export function applyAlertFix(fix) {
   return async (dispatch, getState, { notifier }) => {
     if (fix === 'requestPermission') {
       await dispatch(requestNotificationPermission());
-    } else if (fix === 'reschedule') {
+    } else if (fix === 'refresh') {
       await dispatch(refreshSchedule());
     } else {
       await notifier.openSettings(fix);

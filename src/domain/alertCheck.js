@@ -1,6 +1,6 @@
 /**
  * A check is `{ id, result, problem }`. `problem` is null, or `{ effect, fix }`:
- * what happens to alerts, and either 'requestPermission', 'reschedule' or the
+ * what happens to alerts, and either 'requestPermission', 'refresh' or the
  * system settings page that resolves it.
  */
 
@@ -10,24 +10,26 @@ const EFFECTS_BY_SEVERITY = [
   'silent',
   'late',
   'exhausted',
+  'unknown',
 ];
 
 const PROBLEMS = {
   notifications: {
     denied: { effect: 'blocked', fix: 'notifications' },
     undetermined: { effect: 'blocked', fix: 'requestPermission' },
+    unknown: { effect: 'unknown', fix: 'refresh' },
     silent: { effect: 'silent', fix: 'channel' },
   },
   channel: { blocked: { effect: 'missing', fix: 'channel' } },
   exactAlarms: { denied: { effect: 'late', fix: 'exactAlarms' } },
   battery: { restricted: { effect: 'late', fix: 'battery' } },
   backgroundRefresh: { off: { effect: 'exhausted', fix: 'backgroundRefresh' } },
-  schedule: { failed: { effect: 'missing', fix: 'reschedule' } },
+  schedule: { failed: { effect: 'missing', fix: 'refresh' } },
 };
 
 function getNotificationsResult({ permission, isSoundEnabled }) {
   if (permission !== 'granted' || isSoundEnabled === null) {
-    return permission;
+    return permission ?? 'unknown';
   }
   return isSoundEnabled ? 'audible' : 'silent';
 }

@@ -19,7 +19,7 @@ const FIX_LABEL_KEYS = {
   channel: 'alertCheck.change',
   battery: 'alertCheck.change',
   backgroundRefresh: 'alertCheck.change',
-  reschedule: 'alertCheck.retry',
+  refresh: 'alertCheck.retry',
 };
 
 function FixButton({ fix, checkTitle }) {

@@ -32,6 +32,7 @@ export function DurationPicker({
             key={String(choiceMin)}
             label={formatChoice(choiceMin)}
             value={String(choiceMin)}
+            style={styles.menuItem}
           />
         ))}
       </Picker>
@@ -56,6 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
     color: colors.onSurface,
     backgroundColor: colors.background,
   },
+  menuItem: { color: colors.onSurface, backgroundColor: colors.background },
   wheelItem: {
     fontFamily: fontFamilies.regular,
     fontSize: 20,
