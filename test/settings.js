@@ -4,9 +4,15 @@ import { i18n } from '../src/i18n/i18n';
 import { createPhone } from './phone';
 import { renderPhone, runInAct } from './renderApp';
 
+/** The tab bar follows the screen, where a button may have the same label. */
+export function openTab(label) {
+  return runInAct(() =>
+    fireEvent.press(screen.getAllByLabelText(label).at(-1)),
+  );
+}
+
 export function openSettings() {
-  const tab = screen.getByLabelText(i18n.t('navigation.settings'));
-  return runInAct(() => fireEvent.press(tab));
+  return openTab(i18n.t('navigation.settings'));
 }
 
 /** Launches and renders the app with the fake store in `billingState`. */

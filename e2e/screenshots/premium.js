@@ -25,6 +25,15 @@ defineScreenshots('premium', {
     plan: 'yearly',
     expiresAt: '2028-01-20T10:00:00Z',
   }),
+  upgrade: {
+    conditions: { plan: 'monthly' },
+    async prepare({ page, t }) {
+      await navigateFromSettings({ page, t }, 'premium.title');
+      await page
+        .getByRole('radio', { name: t('premium.plans.lifetime.name') })
+        .click();
+    },
+  },
   lifetime: defineState({ plan: 'lifetime' }),
   unverified: {
     conditions: { plan: 'lifetime', storeDelayMs: 0 },

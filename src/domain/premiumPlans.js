@@ -44,3 +44,11 @@ export function listOffers(storePlans, activePlan) {
         plan === 'yearly' ? getYearlySavingPercent(storePlans) : null,
     }));
 }
+
+/** An owner has none, so that no button buys a second plan by accident. */
+export function getDefaultOffer(offers, activePlan) {
+  if (activePlan !== 'none') {
+    return undefined;
+  }
+  return offers.find(({ plan }) => plan === 'yearly') ?? offers[0];
+}

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { createElement } from 'react';
 
 export const FAKE_AD_LABEL = 'Test ad';
 
@@ -7,9 +7,13 @@ export function createFakeAds() {
   return {
     showBanner({ onPress }) {
       state.requestCount += 1;
-      return (
-        <Pressable role="link" aria-label={FAKE_AD_LABEL} onPress={onPress} />
-      );
+      // A host element, since benchmarks load the fakes without React Native.
+      return createElement('View', {
+        accessible: true,
+        role: 'link',
+        'aria-label': FAKE_AD_LABEL,
+        onPress,
+      });
     },
 
     state,

@@ -115,6 +115,15 @@ describe('an owned subscription', () => {
     expect(screen.getByText('Paid until 21 March 2027')).toBeOnTheScreen();
   });
 
+  it('offers the lifetime plan without preselecting it', async () => {
+    await renderPremium({ ownedPlan: 'monthly' });
+
+    expect(
+      screen.getByRole('radio', { name: /^Lifetime, / }),
+    ).not.toBeChecked();
+    expect(screen.queryByText('Continue')).not.toBeOnTheScreen();
+  });
+
   it('shows no past date during a billing grace period', async () => {
     await renderPremium({
       ownedPlan: 'monthly',

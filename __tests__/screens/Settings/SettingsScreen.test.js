@@ -10,7 +10,7 @@ import {
   renderApp,
   runInAct,
 } from '../../../test/renderApp';
-import { openSettings } from '../../../test/settings';
+import { openSettings, openTab } from '../../../test/settings';
 
 const WITH_REMINDER = { records: { reminders: [buildReminder()] } };
 
@@ -18,10 +18,6 @@ async function renderSettings(options) {
   const phone = await renderApp(options);
   await openSettings();
   return phone;
-}
-
-function openTab(label) {
-  return runInAct(() => fireEvent.press(screen.getByLabelText(label)));
 }
 
 /** Turns the iOS picker wheel labelled `pickerLabel` to `itemLabel`. */

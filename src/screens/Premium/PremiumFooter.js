@@ -3,28 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { isSubscription } from '../../domain/premiumPlans';
 import { spacing } from '../../theme/tokens';
 
 const OUTCOME_APPEARANCE = {
+  purchased: { tone: 'success' },
   pending: { tone: 'warning', icon: 'clock-outline' },
   cancelled: { tone: 'neutral' },
   purchaseFailed: { tone: 'error' },
+  restored: { tone: 'success' },
   nothingToRestore: { tone: 'neutral' },
   restoreFailed: { tone: 'error' },
 };
-
-function getNoticeKey(plan, activePlan) {
-  if (isSubscription(activePlan)) {
-    return 'premium.notices.upgrade';
-  }
-  return isSubscription(plan)
-    ? 'premium.notices.subscription'
-    : 'premium.notices.lifetime';
-}
 
 function AboutLink({ label, screen }) {
   const navigation = useNavigation();
@@ -38,10 +28,10 @@ function AboutLink({ label, screen }) {
   );
 }
 
-/** `selectedPlan` is undefined while nothing can be bought. */
-export function PremiumFooter({ selectedPlan, activePlan, storeRequest }) {
+/** Puts the state of `storeRequest` above the main action, and the legal links below. */
+export function PremiumFooter({ storeRequest, children }) {
   const { t } = useTranslation();
-  const { outcome, runningRequest, startPurchase } = storeRequest;
+  const { outcome, runningRequest } = storeRequest;
 
   return (
     <>
@@ -58,19 +48,7 @@ export function PremiumFooter({ selectedPlan, activePlan, storeRequest }) {
           {...OUTCOME_APPEARANCE[outcome]}
         />
       ) : null}
-      {selectedPlan ? (
-        <>
-          <Button
-            label={t('premium.continue')}
-            loading={runningRequest === 'purchase'}
-            disabled={runningRequest !== null || outcome === 'pending'}
-            onPress={() => startPurchase(selectedPlan)}
-          />
-          <Text variant="footnote" color="onSurfaceVariant" align="center">
-            {t(getNoticeKey(selectedPlan, activePlan))}
-          </Text>
-        </>
-      ) : null}
+      {children}
       <View style={styles.links}>
         <AboutLink label={t('premium.terms')} screen="Terms" />
         <AboutLink label={t('about.privacy.title')} screen="Privacy" />
@@ -84,7 +62,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginTop: -spacing.lg,
-    marginBottom: -spacing.sm,
+    marginVertical: -spacing.sm,
   },
 });

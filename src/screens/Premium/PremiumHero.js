@@ -1,25 +1,45 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectEntitlementStatus } from '../../application/premium/premiumSelectors';
 import { Banner } from '../../components/Banner';
-import { Hero } from '../../components/Hero';
+import { HeroIcon } from '../../components/HeroIcon';
+import { Text } from '../../components/Text';
 import { OFFLINE_VALIDITY_DAYS } from '../../domain/entitlement';
+import { spacing } from '../../theme/tokens';
+
+/** In a shorter window, the icon would push a price out of view. */
+const FULL_SIZE_MIN_HEIGHT = 780;
 
 export function PremiumHero() {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const status = useSelector(selectEntitlementStatus);
   const isActive = status === 'active';
+  const isFullSize = height / fontScale >= FULL_SIZE_MIN_HEIGHT;
 
   return (
     <>
-      <Hero
-        icon={isActive ? 'crown' : 'crown-outline'}
-        title={t(isActive ? 'premium.active.title' : 'premium.title')}
-        message={t(isActive ? 'premium.active.message' : 'premium.message')}
-        style={styles.hero}
-      />
+      {isFullSize ? (
+        <View style={styles.icon}>
+          <HeroIcon icon={isActive ? 'crown' : 'crown-outline'} />
+        </View>
+      ) : null}
+      <Text
+        variant={isFullSize ? 'screenTitle' : 'title'}
+        role="heading"
+        align="center"
+      >
+        {t(isActive ? 'premium.active.title' : 'premium.title')}
+      </Text>
+      <Text
+        color="onSurfaceVariant"
+        align="center"
+        style={isFullSize ? styles.message : styles.compactMessage}
+      >
+        {t(isActive ? 'premium.active.message' : 'premium.message')}
+      </Text>
       {status === 'unverified' ? (
         <Banner
           message={t('premium.unverified', { days: OFFLINE_VALIDITY_DAYS })}
@@ -30,5 +50,7 @@ export function PremiumHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingBottom: 24 },
+  icon: { marginTop: spacing.xl, marginBottom: spacing.md },
+  message: { marginBottom: spacing.xl },
+  compactMessage: { marginBottom: spacing.sm },
 });

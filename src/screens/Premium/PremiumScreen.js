@@ -3,31 +3,69 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectActivePlan } from '../../application/premium/premiumSelectors';
-import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/LoadingState';
+import { NoteCard } from '../../components/NoteCard';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
-import { listOffers } from '../../domain/premiumPlans';
+import { getDefaultOffer, listOffers } from '../../domain/premiumPlans';
 import { ActivePlan } from './ActivePlan';
 import { OfferCard } from './OfferCard';
 import { PremiumFooter } from './PremiumFooter';
 import { PremiumHero } from './PremiumHero';
+import { PurchaseButton } from './PurchaseButton';
 import { useStorePlans } from './useStorePlans';
 import { useStoreRequest } from './useStoreRequest';
 
-export function PremiumScreen() {
+function PriceStatus({ loadStatus }) {
+  const { t } = useTranslation();
+
+  if (loadStatus === 'loading') {
+    return <LoadingState message={t('premium.loading')} />;
+  }
+  return loadStatus === 'failed' ? (
+    <NoteCard
+      icon="store-off-outline"
+      title={t('premium.unavailable.title')}
+      text={t('premium.unavailable.text')}
+    />
+  ) : null;
+}
+
+export function PremiumScreen({ navigation }) {
   const { t } = useTranslation();
   const activePlan = useSelector(selectActivePlan);
   const { loadStatus, storePlans, loadPlans } = useStorePlans();
   const storeRequest = useStoreRequest(activePlan);
-  const [preferredPlan, setPreferredPlan] = useState('yearly');
+  const [chosenPlan, setChosenPlan] = useState(null);
 
   const isActive = activePlan !== 'none';
   const isBusy = storeRequest.runningRequest !== null;
   const offers = listOffers(storePlans, activePlan);
   const selectedOffer =
-    offers.find(({ plan }) => plan === preferredPlan) ?? offers[0];
+    offers.find(({ plan }) => plan === chosenPlan) ??
+    getDefaultOffer(offers, activePlan);
+
+  function renderMainAction() {
+    if (selectedOffer) {
+      return (
+        <PurchaseButton
+          plan={selectedOffer.plan}
+          activePlan={activePlan}
+          storeRequest={storeRequest}
+        />
+      );
+    }
+    if (isActive) {
+      return (
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      );
+    }
+    return loadStatus === 'failed' ? (
+      <Button label={t('common.retry')} onPress={loadPlans} />
+    ) : null;
+  }
 
   return (
     <Screen
@@ -40,29 +78,19 @@ export function PremiumScreen() {
         />
       }
       footer={
-        <PremiumFooter
-          selectedPlan={selectedOffer?.plan}
-          activePlan={activePlan}
-          storeRequest={storeRequest}
-        />
+        <PremiumFooter storeRequest={storeRequest}>
+          {renderMainAction()}
+        </PremiumFooter>
       }
     >
       <PremiumHero />
-      {isActive ? <ActivePlan plan={activePlan} /> : null}
-      {isActive && selectedOffer ? (
+      {isActive ? (
+        <ActivePlan plan={activePlan} />
+      ) : (
+        <PriceStatus loadStatus={loadStatus} />
+      )}
+      {isActive && offers.length > 0 ? (
         <SectionLabel>{t('premium.upgrade')}</SectionLabel>
-      ) : null}
-      {!isActive && loadStatus === 'loading' ? (
-        <LoadingState message={t('premium.loading')} />
-      ) : null}
-      {!isActive && loadStatus === 'failed' ? (
-        <Banner
-          tone="error"
-          icon="store-off-outline"
-          message={t('premium.unavailable')}
-          actionLabel={t('common.retry')}
-          onAction={loadPlans}
-        />
       ) : null}
       {offers.map(offer => (
         <OfferCard
@@ -70,7 +98,7 @@ export function PremiumScreen() {
           offer={offer}
           selected={offer === selectedOffer}
           disabled={isBusy && offer !== selectedOffer}
-          onPress={() => setPreferredPlan(offer.plan)}
+          onPress={() => setChosenPlan(offer.plan)}
         />
       ))}
     </Screen>

@@ -7,14 +7,11 @@ import {
   purchasePlan,
   restorePurchases,
 } from '../../application/premium/premiumThunks';
-import { showToast } from '../../components/Toast';
-
-const SUCCESS_OUTCOMES = ['purchased', 'restored'];
 
 /**
  * Runs a purchase or a restore. `runningRequest` is 'purchase', 'restore' or
- * null. `outcome` is that of the last request if it granted nothing, until
- * `activePlan` changes, as it does when a pending purchase is approved.
+ * null. `outcome` is that of the last request; a pending purchase becomes
+ * 'purchased' once its plan is `activePlan`.
  */
 export function useStoreRequest(activePlan) {
   const { t } = useTranslation();
@@ -22,25 +19,21 @@ export function useStoreRequest(activePlan) {
   const [runningRequest, setRunningRequest] = useState(null);
   const [result, setResult] = useState(null);
 
-  async function runRequest(name, thunk) {
+  async function runRequest(name, thunk, plan) {
     setResult(null);
     setRunningRequest(name);
     const outcome = await dispatch(thunk);
     setRunningRequest(null);
-
-    const message = t(`premium.outcomes.${outcome}`);
-    if (SUCCESS_OUTCOMES.includes(outcome)) {
-      showToast({ message, tone: 'success' });
-    } else {
-      setResult({ outcome, activePlan });
-      AccessibilityInfo.announceForAccessibility(message);
-    }
+    setResult({ outcome, plan });
+    AccessibilityInfo.announceForAccessibility(
+      t(`premium.outcomes.${outcome}`),
+    );
   }
 
   return {
     runningRequest,
-    outcome: result?.activePlan === activePlan ? result.outcome : null,
-    startPurchase: plan => runRequest('purchase', purchasePlan(plan)),
+    outcome: result?.plan === activePlan ? 'purchased' : result?.outcome,
+    startPurchase: plan => runRequest('purchase', purchasePlan(plan), plan),
     startRestore: () => runRequest('restore', restorePurchases()),
   };
 }

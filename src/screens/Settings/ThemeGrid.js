@@ -7,7 +7,7 @@ import { ThemeOption } from './ThemeOption';
 import { useSetting } from './useSetting';
 
 /** The window width that six theme names need at font scale 1. */
-const SIX_COLUMN_MIN_WIDTH = 375;
+const SIX_COLUMN_MIN_WIDTH = 350;
 const FOUR_COLUMN_MIN_WIDTH = 280;
 
 function getColumnCount({ width, fontScale }) {
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: 6,
-    marginHorizontal: -6,
+    marginHorizontal: -3,
   },
 });

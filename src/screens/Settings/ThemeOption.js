@@ -47,12 +47,11 @@ export function ThemeOption({ themeId, selected, style, onPress }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  option: { alignItems: 'center', gap: 2, borderRadius: radii.input },
-  ring: { padding: 2, borderRadius: radii.card + 2 },
+  option: { gap: 2, borderRadius: radii.input },
+  ring: { marginHorizontal: 1, padding: 2, borderRadius: radii.card + 2 },
   selectedRing: { backgroundColor: colors.primary },
   swatch: {
     justifyContent: 'space-between',
-    width: 48,
     height: 48,
     padding: 7,
     borderWidth: 1,
