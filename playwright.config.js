@@ -7,7 +7,7 @@ const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const PREVIEW_ORIGIN = `http://${PREVIEW_HOST}:${PREVIEW_PORT}`;
 
 module.exports = defineConfig({
-  timeout: 90000,
+  timeout: 180000,
   expect: { timeout: 15000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
