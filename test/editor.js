@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectReminders } from '../src/application/selectors';
 import { pressControl, renderApp, runInAct } from './renderApp';
+import { openReminder } from './schedule';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -10,14 +11,6 @@ export function typeText(label, text) {
   return runInAct(() =>
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
-}
-
-/** Opens Detail from the first Schedule row of the reminder with `title`. */
-export function openDetail(title) {
-  const [row] = screen.getAllByRole('button', {
-    name: new RegExp(`^${title}, `),
-  });
-  return runInAct(() => fireEvent.press(row));
 }
 
 /** Renders an app without reminders, and starts one titled 'Client call'. */
@@ -32,7 +25,7 @@ export async function startNewReminder(options) {
 export async function startEditing(reminder, { places, ...options } = {}) {
   const records = { reminders: [reminder], places };
   const phone = await renderApp({ records, ...options });
-  await openDetail(reminder.title);
+  await openReminder(reminder.title);
   await pressControl('Edit');
   return phone;
 }

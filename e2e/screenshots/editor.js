@@ -3,7 +3,7 @@ import { openReminder } from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
 
 const LONG_TITLE =
-  'Quarterly planning call with the Tokyo, Sydney and São Paulo teams about the launch schedule and open hiring questions!!';
+  'Quarterly planning call with the Tokyo, Sydney and São Paulo teams about the launch schedule and urgent hiring questions';
 
 /** A new reminder after `edit(editor, page)`. */
 function defineNewState(edit, conditions) {
@@ -112,9 +112,10 @@ defineScreenshots('repeat', {
     await editor.pressControl('editor.repeat.increaseInterval');
     await editor.pressControl('editor.repeat.endDate', 'switch');
   }),
-  'skipped-months': defineNewState(async editor => {
+  'skipped-months': defineNewState(async (editor, page) => {
     await editor.setDate('2027-03-31');
     await editor.chooseFrequency('monthly');
+    await scrollToEnd(page);
   }),
   'leap-day': defineNewState(async editor => {
     await editor.setDate('2028-02-29');

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { selectSettings } from '../../../src/application/settingsSlice';
 import { buildPlace, buildReminder } from '../../../test/builders';
-import { openDetail } from '../../../test/editor';
 import { launchPhone } from '../../../test/phone';
 import {
   pressControl,
   relaunchApp,
   renderPhone,
 } from '../../../test/renderApp';
+import { openReminder } from '../../../test/schedule';
 
 const APP_NAME_PATTERN =
   /^(Maps|Google Maps|Waze|Amap|Baidu Maps|Naver Map|KakaoMap)$/;
@@ -21,7 +21,7 @@ async function openPlaceDetail({ place = buildPlace(), services } = {}) {
   phone.services.links.state.installedSchemes = ['waze', 'kakaomap'];
   Object.assign(phone.services, services);
   await renderPhone(phone);
-  await openDetail(reminder.title);
+  await openReminder(reminder.title);
   return phone;
 }
 
@@ -85,7 +85,7 @@ describe('the Directions sheet', () => {
     await pressControl('Directions');
     await pressControl('Waze');
     await relaunchApp(phone);
-    await openDetail('Vitamins');
+    await openReminder('Vitamins');
 
     await pressControl('Directions');
 

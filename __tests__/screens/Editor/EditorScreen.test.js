@@ -6,7 +6,6 @@ import { updateSettings } from '../../../src/application/settingsThunks';
 import { buildReminder } from '../../../test/builders';
 import {
   chooseZone,
-  openDetail,
   saveAndReadReminder,
   setDate,
   setTime,
@@ -15,6 +14,7 @@ import {
   typeText,
 } from '../../../test/editor';
 import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
+import { openReminder } from '../../../test/schedule';
 
 const PAST_TIME_ERROR = /^Choose a time in the future/;
 
@@ -249,7 +249,7 @@ describe('a pending one-off', () => {
       await phone.advanceTo('2027-03-10T07:05Z');
     });
     expect(phone.listAlertTimes()).toEqual(['2027-03-10T08:00Z']);
-    await openDetail('Vitamins');
+    await openReminder('Vitamins');
     await pressControl('Edit');
 
     await setTime('08:30');

@@ -4,7 +4,6 @@ import { selectReminders } from '../../../src/application/selectors';
 import { buildRecurrence, buildReminder } from '../../../test/builders';
 import {
   chooseFrequency,
-  openDetail,
   saveAndReadReminder,
   setDate,
   startEditing,
@@ -12,6 +11,7 @@ import {
   typeText,
 } from '../../../test/editor';
 import { pressControl } from '../../../test/renderApp';
+import { openReminder } from '../../../test/schedule';
 
 async function saveAndReadRule(phone) {
   await pressControl('Done');
@@ -25,7 +25,7 @@ it('repeats on the last day of January, February and March', async () => {
   await pressControl('Done');
   await pressControl('Save');
 
-  await openDetail('Client call');
+  await openReminder('Client call');
 
   const dates = screen.getAllByText(/^\w{3} \d+ (Jan|Feb|Mar)$/);
   expect(dates.map(date => date.props.children)).toEqual([

@@ -14,7 +14,8 @@ function finishAnimation() {
 async function openGuide() {
   const phone = await renderApp();
   await pressControl('See how it works');
-  await fireEvent(screen.getByTestId('guide-carousel'), 'layout', {
+  const [viewport] = screen.getByTestId('guide-carousel').children;
+  await fireEvent(viewport, 'layout', {
     nativeEvent: { layout: { width: 390, height: 610 } },
   });
   await finishAnimation();

@@ -54,7 +54,7 @@ function LocationRow({ onZoneSuggested }) {
       <ListRow
         icon="map-marker-outline"
         title={t('places.title')}
-        value={place?.name ?? t('common.none')}
+        value={place?.name ?? t('places.none')}
         onPress={() => openScreen('PlacePicker')}
       />
       {place ? (

@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 import { saveReminderWithPlace } from '../../../application/placeThunks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EarlyAlertChips } from '../../../components/EarlyAlertChips';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import {
@@ -14,6 +13,7 @@ import {
 } from '../../../domain/fieldSchemas';
 import { FormTextField } from '../FormTextField';
 import { DeleteReminderButton } from './DeleteReminderButton';
+import { EarlyAlertChips } from './EarlyAlertChips';
 import { OptionsCard } from './OptionsCard';
 import { useSectionScroll } from './useSectionScroll';
 import { WhenCard } from './WhenCard';
@@ -29,7 +29,7 @@ export function ReminderFormScreen({ reminderId, onFinish }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { handleSubmit } = useFormContext();
-  const { isSubmitting } = useFormState();
+  const { defaultValues, isSubmitting } = useFormState();
   const { scrollRef, trackSection, scrollToSection } = useSectionScroll();
 
   const submitForm = handleSubmit(
@@ -61,6 +61,7 @@ export function ReminderFormScreen({ reminderId, onFinish }) {
         <FormTextField
           multiline
           name="title"
+          autoFocus={defaultValues.title === ''}
           label={t('editor.title')}
           lengthLimit={MAX_TITLE_LENGTH}
           requiredMessage={t('editor.errors.titleRequired')}

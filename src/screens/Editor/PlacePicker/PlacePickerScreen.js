@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { selectSavedPlaces } from '../../../application/placeSelectors';
 import { Banner } from '../../../components/Banner';
+import { LoadingState } from '../../../components/LoadingState';
 import {
   createManualPlace,
   listPlaceSections,
@@ -36,6 +37,7 @@ export function PlacePickerScreen({ navigation }) {
     location.coordinates,
   );
   const sections = listPlaceSections(query, { savedPlaces, results });
+  const hasRows = sections.length > 0;
 
   function choosePlace(place) {
     const isSaved = savedPlaces.some(({ id }) => id === place?.id);
@@ -70,7 +72,7 @@ export function PlacePickerScreen({ navigation }) {
   const listHeader = (
     <>
       <SearchOptions location={location} onEnterManually={startManualEntry} />
-      {status === 'failed' && sections.length > 0 ? (
+      {status === 'failed' && hasRows ? (
         <Banner
           icon="cloud-off-outline"
           message={t('places.failed.title')}
@@ -101,6 +103,11 @@ export function PlacePickerScreen({ navigation }) {
         getSectionTitle={section => t(`places.sections.${section.key}`)}
         renderRow={renderRow}
         ListHeaderComponent={listHeader}
+        ListFooterComponent={
+          status === 'loading' && hasRows ? (
+            <LoadingState message={t('places.searching')} />
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyPlaceList
             status={status}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -43,15 +43,20 @@ export function usePlaceSearch(query, coordinates) {
     };
   }, [coordinates, dispatch, language, query, retryCount]);
 
+  function retrySearch() {
+    setRetryCount(count => count + 1);
+  }
+
+  const handleConnectionChange = useEffectEvent(isConnected => {
+    if (isConnected && search.status === 'failed') {
+      retrySearch();
+    }
+  });
+
   useEffect(
-    () =>
-      network.onConnectionChange(isConnected => {
-        if (isConnected) {
-          setRetryCount(count => count + 1);
-        }
-      }),
+    () => network.onConnectionChange(handleConnectionChange),
     [network],
   );
 
-  return { ...search, retrySearch: () => setRetryCount(count => count + 1) };
+  return { ...search, retrySearch };
 }

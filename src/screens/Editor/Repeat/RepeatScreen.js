@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -52,6 +53,7 @@ export function RepeatScreen({ navigation }) {
               role="radio"
               label={t(`editor.repeat.frequencies.${freq ?? 'once'}`)}
               selected={freq === selectedFreq}
+              style={styles.frequency}
               onPress={() =>
                 setFields({ recurrence: changeFrequency(schedule, freq) })
               }
@@ -76,3 +78,7 @@ export function RepeatScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  frequency: { flexGrow: 1, minWidth: '30%' },
+});

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { Text } from '../../../components/Text';
 import {
   EARLY_OFFSET_CHOICES_MIN,
   MAX_EARLY_ALERT_COUNT,
-} from '../domain/fieldSchemas';
-import { createNumberSet, toggleNumber } from '../domain/numberSet';
-import { useFormatters } from '../hooks/useFormatters';
-import { Chip, ChipGroup } from './Chip';
-import { Text } from './Text';
+} from '../../../domain/fieldSchemas';
+import { createNumberSet, toggleNumber } from '../../../domain/numberSet';
+import { useFormatters } from '../../../hooks/useFormatters';
 
 /** Edits `value`, a list of early alert offsets in minutes. */
 export function EarlyAlertChips({ value, onChange }) {
@@ -22,7 +21,7 @@ export function EarlyAlertChips({ value, onChange }) {
   const isAtLimit = value.length >= MAX_EARLY_ALERT_COUNT;
 
   return (
-    <View>
+    <>
       <ChipGroup>
         {choices.map(offsetMin => (
           <Chip
@@ -42,6 +41,6 @@ export function EarlyAlertChips({ value, onChange }) {
           {t('editor.alerts.limit', { limit: MAX_EARLY_ALERT_COUNT })}
         </Text>
       ) : null}
-    </View>
+    </>
   );
 }
