@@ -18,6 +18,8 @@ async function openGuide() {
   await fireEvent(viewport, 'layout', {
     nativeEvent: { layout: { width: 390, height: 610 } },
   });
+  // The carousel renders with the new size, and then exposes its current card.
+  await finishAnimation();
   await finishAnimation();
   return phone;
 }
