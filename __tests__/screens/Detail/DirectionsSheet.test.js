@@ -10,11 +10,6 @@ import {
 } from '../../../test/renderApp';
 import { openReminder } from '../../../test/schedule';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const APP_NAME_PATTERN =
   /^(Maps|Google Maps|Waze|Amap|Baidu Maps|Naver Map|KakaoMap)$/;
 

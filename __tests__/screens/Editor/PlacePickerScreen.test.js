@@ -14,11 +14,6 @@ import {
 } from '../../../test/editor';
 import { pressControl, runInAct } from '../../../test/renderApp';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const OFFICE = buildPlace({ name: 'Office' });
 
 async function openPicker(options) {

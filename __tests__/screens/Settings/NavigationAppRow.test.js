@@ -3,11 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { selectSettings } from '../../../src/application/settingsSlice';
 import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 async function chooseWaze() {
   const phone = await renderApp();
   phone.services.links.state.installedSchemes = ['waze'];
