@@ -1,5 +1,6 @@
 // Command dev serves the API for development and end-to-end tests. It prepares its own database,
-// signs tokens with a fixed key, and accepts requests from the browser preview.
+// signs tokens with a fixed key, accepts requests from the browser preview, and needs no S3, SMTP
+// or Redis server.
 package main
 
 import (
@@ -12,6 +13,7 @@ import (
 	"sync"
 	"syscall"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/labstack/echo/v5"
 
 	"zonebell/server/internal/database"
@@ -20,12 +22,14 @@ import (
 
 type flags struct {
 	isDatabaseTemporary bool
+	areServicesDisabled bool
 	placesPath          string
 }
 
 func main() {
 	var flags flags
 	flag.BoolVar(&flags.isDatabaseTemporary, "temporary-database", false, "create a uniquely named database and drop it on exit")
+	flag.BoolVar(&flags.areServicesDisabled, "without-services", false, "answer 501 for backups and feedback, like a server without S3 and SMTP")
 	flag.StringVar(&flags.placesPath, "places", "", "import this GeoNames `file` in the background if the database has no places")
 	flag.Parse()
 
@@ -51,8 +55,15 @@ func runServer(ctx context.Context, flags flags) error {
 	if err != nil {
 		return err
 	}
+	connectionConfig, err := pgx.ParseConfig(settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	objects := newDirectoryStore(connectionConfig.Database)
 	if flags.isDatabaseTemporary {
+		fmt.Println("Temporary database", connectionConfig.Database)
 		defer dropDatabase(settings.DatabaseURL, logger)
+		defer os.RemoveAll(objects.directory)
 	}
 	db, err := database.Open(ctx, settings.DatabaseURL)
 	if err != nil {
@@ -75,7 +86,7 @@ func runServer(ctx context.Context, flags flags) error {
 		})
 	}
 
-	return httpapi.Run(ctx, httpapi.Options{
+	options := httpapi.Options{
 		Config:      settings,
 		DB:          db,
 		Logger:      logger,
@@ -83,5 +94,11 @@ func runServer(ctx context.Context, flags flags) error {
 		OnListening: func(addresses httpapi.Addresses) {
 			fmt.Printf("API listening on http://%s\n", addresses.API)
 		},
-	})
+	}
+	if !flags.areServicesDisabled {
+		options.BackupObjects = objects
+		options.IsFeedbackEnabled = true
+		backgroundTasks.Go(func() { runJobsInline(ctx, db, objects, logger) })
+	}
+	return httpapi.Run(ctx, options)
 }

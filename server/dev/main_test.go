@@ -1,11 +1,12 @@
 package main
 
 import (
-	"fmt"
+	"bufio"
 	"net/http"
 	"os"
 	"os/exec"
 	"path/filepath"
+	"strings"
 	"syscall"
 	"testing"
 	"time"
@@ -41,10 +42,12 @@ func startCommand(t *testing.T, command *exec.Cmd) apitest.Client {
 	require.NoError(t, command.Start())
 	t.Cleanup(func() { _ = command.Wait() })
 
-	client := apitest.Client{HTTP: &http.Client{}}
-	_, err = fmt.Fscanf(stdout, "API listening on http://%s\n", &client.Address)
-	require.NoError(t, err)
-	return client
+	for lines := bufio.NewScanner(stdout); ; {
+		require.True(t, lines.Scan(), "the server exited before listening")
+		if address, isListening := strings.CutPrefix(lines.Text(), "API listening on http://"); isListening {
+			return apitest.Client{HTTP: &http.Client{}, Address: address}
+		}
+	}
 }
 
 func TestCreatesAndMigratesAbsentDatabase(t *testing.T) {

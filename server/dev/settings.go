@@ -21,6 +21,8 @@ func loadSettings() (config.Config, error) {
 		"AUTH_REQUESTS_PER_MINUTE":   "1000000",
 		"SYNC_REQUESTS_PER_MINUTE":   "1000000",
 		"SEARCH_REQUESTS_PER_MINUTE": "1000000",
+		"BACKUP_TRANSFERS_PER_HOUR":  "1000000",
+		"FEEDBACK_REQUESTS_PER_HOUR": "1000000",
 	}
 	environment := env.ToMap(os.Environ())
 	for name, defaultValue := range defaults {

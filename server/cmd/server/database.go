@@ -31,14 +31,11 @@ func importPlaces(ctx context.Context, environment map[string]string, path strin
 		return err
 	}
 	defer file.Close()
-	db, err := openDatabase(ctx, environment)
+	db, err := openMigratedDatabase(ctx, environment)
 	if err != nil {
 		return err
 	}
 	defer database.Close(db)
-	if err := database.CheckMigrations(ctx, db); err != nil {
-		return err
-	}
 
 	summary, err := place.NewStore(db).Import(ctx, file, func(progress place.ImportSummary) {
 		fmt.Fprintf(os.Stderr, "Read %d places...\n", progress.ImportedCount)
@@ -60,4 +57,16 @@ func openDatabase(ctx context.Context, environment map[string]string) (*gorm.DB,
 		return nil, err
 	}
 	return database.Open(ctx, settings.DatabaseURL)
+}
+
+func openMigratedDatabase(ctx context.Context, environment map[string]string) (*gorm.DB, error) {
+	db, err := openDatabase(ctx, environment)
+	if err != nil {
+		return nil, err
+	}
+	if err := database.CheckMigrations(ctx, db); err != nil {
+		database.Close(db)
+		return nil, err
+	}
+	return db, nil
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
@@ -16,6 +17,7 @@ const usage = `Usage: server COMMAND
 
 Commands:
   serve               Serve the API
+  worker              Deliver feedback mail and delete backup files
   migrate             Apply the pending database migrations
   import-places FILE  Load a GeoNames dump for place search
 
@@ -46,6 +48,8 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 	switch command, operands := arguments[0], arguments[1:]; {
 	case command == "serve" && len(operands) == 0:
 		return serveAPI(ctx, environment)
+	case command == "worker" && len(operands) == 0:
+		return runWorker(ctx, environment)
 	case command == "migrate" && len(operands) == 0:
 		return migrateDatabase(ctx, environment)
 	case command == "import-places" && len(operands) == 1:
@@ -56,4 +60,8 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 	default:
 		return errUsage
 	}
+}
+
+func newLogger(level slog.Level) *slog.Logger {
+	return slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: level}))
 }

@@ -2,9 +2,8 @@ package main
 
 import (
 	"context"
-	"log/slog"
-	"os"
 
+	"zonebell/server/internal/backup"
 	"zonebell/server/internal/config"
 	"zonebell/server/internal/database"
 	"zonebell/server/internal/httpapi"
@@ -15,20 +14,23 @@ func serveAPI(ctx context.Context, environment map[string]string) error {
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, settings.DatabaseURL)
+	db, err := openMigratedDatabase(ctx, environment)
 	if err != nil {
 		return err
 	}
 	defer database.Close(db)
-	if err := database.CheckMigrations(ctx, db); err != nil {
-		return err
-	}
 
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	var backupObjects backup.ObjectStore
+	if settings.S3.IsConfigured() {
+		backupObjects = backup.NewS3Store(settings.S3)
+	}
+	logger := newLogger(settings.LogLevel)
 	return httpapi.Run(ctx, httpapi.Options{
-		Config: settings,
-		DB:     db,
-		Logger: logger,
+		Config:            settings,
+		DB:                db,
+		Logger:            logger,
+		BackupObjects:     backupObjects,
+		IsFeedbackEnabled: settings.Mail.IsConfigured(),
 		OnListening: func(addresses httpapi.Addresses) {
 			logger.Info("listening", "address", addresses.API, "metrics_address", addresses.Metrics)
 		},

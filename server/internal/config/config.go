@@ -21,6 +21,7 @@ type Database struct {
 // Config contains the settings of the HTTP server. docs/deployment.md describes each one.
 type Config struct {
 	Database
+	Services
 
 	TokenSigningKey string         `env:"TOKEN_SIGNING_KEY,notEmpty"`
 	TokenLifetime   time.Duration  `env:"TOKEN_LIFETIME" envDefault:"1h"`
@@ -36,6 +37,17 @@ type Config struct {
 	AuthRequestsPerMinute   int `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"60"`
 	SyncRequestsPerMinute   int `env:"SYNC_REQUESTS_PER_MINUTE" envDefault:"1200"`
 	SearchRequestsPerMinute int `env:"SEARCH_REQUESTS_PER_MINUTE" envDefault:"300"`
+	BackupTransfersPerHour  int `env:"BACKUP_TRANSFERS_PER_HOUR" envDefault:"120"`
+	FeedbackRequestsPerHour int `env:"FEEDBACK_REQUESTS_PER_HOUR" envDefault:"10"`
+}
+
+// Worker contains the settings of the job worker.
+type Worker struct {
+	Database
+	Services
+
+	RedisURL string     `env:"REDIS_URL,notEmpty"`
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 }
 
 // LoadDatabase reads Database from environment.
@@ -49,7 +61,22 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	return config, config.validate()
+	return config, errors.Join(config.validate(), config.Services.validate(environment))
+}
+
+// LoadWorker reads Worker from environment and validates it.
+func LoadWorker(environment map[string]string) (Worker, error) {
+	worker, err := env.ParseAsWithOptions[Worker](env.Options{Environment: environment})
+	if err != nil {
+		return Worker{}, err
+	}
+	if err := worker.Services.validate(environment); err != nil {
+		return Worker{}, err
+	}
+	if !worker.S3.IsConfigured() && !worker.Mail.IsConfigured() {
+		return Worker{}, errors.New("the worker requires S3_ENDPOINT or SMTP_HOST")
+	}
+	return worker, nil
 }
 
 func (c Config) validate() error {

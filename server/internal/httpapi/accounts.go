@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"zonebell/server/api"
+	"zonebell/server/internal/backup"
 	"zonebell/server/internal/recordsync"
 )
 
@@ -28,7 +29,7 @@ func (h *handlers) CreateToken(ctx context.Context, request api.CreateTokenReque
 }
 
 func (h *handlers) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
-	if err := h.accounts.Delete(ctx, getAccountID(ctx), recordsync.EraseRecords); err != nil {
+	if err := h.accounts.Delete(ctx, getAccountID(ctx), recordsync.EraseRecords, backup.EraseBackups); err != nil {
 		return nil, err
 	}
 	return api.DeleteAccount204Response{}, nil

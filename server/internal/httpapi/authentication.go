@@ -29,6 +29,19 @@ func requireToken(tokens *account.TokenSigner) echo.MiddlewareFunc {
 	})
 }
 
+// requireActiveAccount follows requireToken in the operations whose statements do not check the account.
+func requireActiveAccount(accounts *account.Store) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			ctx := c.Request().Context()
+			if err := accounts.CheckActive(ctx, getAccountID(ctx)); err != nil {
+				return err
+			}
+			return next(c)
+		}
+	}
+}
+
 // getAccountID returns the authenticated account. It panics in an operation without requireToken.
 func getAccountID(ctx context.Context) uuid.UUID {
 	return ctx.Value(accountIDKey{}).(uuid.UUID)

@@ -9,6 +9,8 @@ import (
 
 	"zonebell/server/api"
 	"zonebell/server/internal/account"
+	"zonebell/server/internal/backup"
+	"zonebell/server/internal/feedback"
 	"zonebell/server/internal/place"
 	"zonebell/server/internal/recordsync"
 )
@@ -18,12 +20,17 @@ const statusClientClosedRequest = 499
 
 // statusByError lists the errors of other packages whose message is returned to the client.
 var statusByError = map[error]int{
-	account.ErrMalformedKey:      http.StatusBadRequest,
-	account.ErrInvalidToken:      http.StatusUnauthorized,
-	account.ErrNotFound:          http.StatusUnauthorized,
-	account.ErrDeleted:           http.StatusGone,
-	place.ErrInvalidQuery:        http.StatusBadRequest,
-	recordsync.ErrTooManyRecords: http.StatusRequestEntityTooLarge,
+	account.ErrMalformedKey:         http.StatusBadRequest,
+	account.ErrInvalidToken:         http.StatusUnauthorized,
+	account.ErrNotFound:             http.StatusUnauthorized,
+	account.ErrDeleted:              http.StatusGone,
+	backup.ErrInvalidExport:         http.StatusBadRequest,
+	backup.ErrNotFound:              http.StatusNotFound,
+	feedback.ErrInvalidReplyAddress: http.StatusBadRequest,
+	http.ErrMissingBoundary:         http.StatusBadRequest,
+	http.ErrNotMultipart:            http.StatusBadRequest,
+	place.ErrInvalidQuery:           http.StatusBadRequest,
+	recordsync.ErrTooManyRecords:    http.StatusRequestEntityTooLarge,
 }
 
 var codeByStatus = map[int]string{

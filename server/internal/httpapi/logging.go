@@ -27,7 +27,8 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 				slog.Float64("duration_ms", float64(values.Latency.Microseconds())/1000),
 				slog.String("request_id", values.RequestID),
 			}
-			if values.Status >= http.StatusInternalServerError {
+			// A 501 is the normal answer of a feature that the operator has not configured.
+			if values.Status >= http.StatusInternalServerError && values.Status != http.StatusNotImplemented {
 				level = slog.LevelError
 				attributes = append(attributes, slog.Any("error", values.Error))
 			}

@@ -1,7 +1,9 @@
 package httpapi
 
 import (
+	"context"
 	"fmt"
+	"math"
 	"net/http"
 
 	echoprometheus "github.com/labstack/echo-prometheus"
@@ -10,6 +12,8 @@ import (
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"gorm.io/gorm"
+
+	"zonebell/server/internal/job"
 )
 
 const metricsNamespace = "zonebell"
@@ -49,6 +53,23 @@ func newConnectionGauge() prometheus.Gauge {
 		Namespace: metricsNamespace,
 		Name:      "websocket_connections",
 		Help:      "Open WebSocket connections.",
+	})
+}
+
+// newJobLagGauge is part of the API's metrics, so that it also shows a worker that is not running.
+func newJobLagGauge(db *gorm.DB) prometheus.GaugeFunc {
+	return prometheus.NewGaugeFunc(prometheus.GaugeOpts{
+		Namespace: metricsNamespace,
+		Name:      "job_lag_seconds",
+		Help:      "Time for which the oldest unfinished job has been due. NaN without the database.",
+	}, func() float64 {
+		ctx, cancel := context.WithTimeout(context.Background(), readinessTimeout)
+		defer cancel()
+		lagSeconds, err := job.MeasureLagSeconds(ctx, db)
+		if err != nil {
+			return math.NaN()
+		}
+		return lagSeconds
 	})
 }
 

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"net/http"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -11,6 +12,7 @@ import (
 
 	"zonebell/server/api"
 	"zonebell/server/internal/account"
+	"zonebell/server/internal/backup"
 	"zonebell/server/internal/place"
 	"zonebell/server/internal/recordsync"
 )
@@ -19,6 +21,9 @@ const (
 	requestTimeout        = 30 * time.Second
 	maxSmallBodyByteCount = 1 << 10
 	maxPushByteCount      = 8 << 20
+	maxFeedbackByteCount  = 128 << 10
+	// The margin is for the boundaries and headers of the form.
+	maxUploadByteCount = backup.MaxByteCount + 64<<10
 )
 
 // handlers implements api.StrictServerInterface. A handler returns its failures as errors, which
@@ -30,6 +35,7 @@ type handlers struct {
 	decoder        *recordsync.Decoder
 	records        *recordsync.Store
 	places         *place.Store
+	backups        *backup.Store
 	syncEpoch      string
 	rejectionCount *prometheus.CounterVec
 }
@@ -42,6 +48,7 @@ func newHandlers(options Options, document *openapi3.T) *handlers {
 		decoder:        recordsync.NewDecoder(document),
 		records:        recordsync.NewStore(options.DB, options.Config.RecordQuota),
 		places:         place.NewStore(options.DB),
+		backups:        backup.NewStore(options.DB, options.BackupObjects),
 		syncEpoch:      options.Config.SyncEpoch,
 		rejectionCount: newRejectionCounter(),
 	}
@@ -67,6 +74,13 @@ func newRouter(options Options, document *openapi3.T, handlers *handlers, stream
 		// The validator reads the whole body, so a body limit must precede it.
 		limitBody = middleware.BodyLimit(maxSmallBodyByteCount)
 		validate  = validateRequests(document)
+
+		requireBackups  = requireFeature(options.BackupObjects != nil)
+		requireFeedback = requireFeature(options.IsFeedbackEnabled)
+		checkAccount    = requireActiveAccount(handlers.accounts)
+		limitTransfers  = limitRate(options.Config.BackupTransfersPerHour, time.Hour, identifyByAddress)
+		limitFeedback   = limitRate(options.Config.FeedbackRequestsPerHour, time.Hour, identifyByAddress)
+		extendTime      = limitTransferTime(backup.TransferTimeout)
 	)
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{
 		OperationMiddlewares: map[string][]echo.MiddlewareFunc{
@@ -77,8 +91,26 @@ func newRouter(options Options, document *openapi3.T, handlers *handlers, stream
 			"pushRecords":  {authenticate, limitSync, limitTime, middleware.BodyLimit(maxPushByteCount)},
 			"pullRecords":  {authenticate, limitSync, limitTime},
 			"searchPlaces": {limitSearch, limitTime, limitBody, validate},
+
+			"listBackups":    {authenticate, requireBackups, limitSync, limitTime, checkAccount},
+			"uploadBackup":   {authenticate, requireBackups, limitTransfers, extendTime, middleware.BodyLimit(maxUploadByteCount), checkAccount},
+			"downloadBackup": {authenticate, requireBackups, limitTransfers, extendTime, checkAccount},
+			"deleteBackup":   {authenticate, requireBackups, limitSync, limitTime, checkAccount},
+			"sendFeedback":   {requireFeedback, limitFeedback, limitTime, middleware.BodyLimit(maxFeedbackByteCount), validate},
 		},
 	})
 	router.GET("/sync/events", streams.acceptConnection, limitStreams)
 	return router
+}
+
+// requireFeature answers 501 for the operations of a feature that is not enabled.
+func requireFeature(isEnabled bool) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		if isEnabled {
+			return next
+		}
+		return func(*echo.Context) error {
+			return echo.NewHTTPError(http.StatusNotImplemented, "this feature is not configured on the server")
+		}
+	}
 }

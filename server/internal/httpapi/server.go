@@ -15,6 +15,7 @@ import (
 	"gorm.io/gorm"
 
 	"zonebell/server/api"
+	"zonebell/server/internal/backup"
 	"zonebell/server/internal/changefeed"
 	"zonebell/server/internal/config"
 )
@@ -33,6 +34,10 @@ type Options struct {
 	Config config.Config
 	DB     *gorm.DB
 	Logger *slog.Logger
+	// BackupObjects holds the backup files. If it is nil, the backup operations answer 501.
+	BackupObjects backup.ObjectStore
+	// IsFeedbackEnabled states that a worker delivers feedback. Otherwise the operation answers 501.
+	IsFeedbackEnabled bool
 	// Middlewares run for every request, before those of its operation.
 	Middlewares []echo.MiddlewareFunc
 	// OnListening is called once, when the server accepts connections.
@@ -56,7 +61,7 @@ func Run(ctx context.Context, options Options) error {
 	hub := changefeed.NewHub()
 	handlers := newHandlers(options, document)
 	streams := newEventStreams(options, handlers, hub)
-	registry, err := newMetricsRegistry(options.DB, streams.connectionCount, handlers.rejectionCount)
+	registry, err := newMetricsRegistry(options.DB, streams.connectionCount, handlers.rejectionCount, newJobLagGauge(options.DB))
 	if err != nil {
 		return err
 	}
