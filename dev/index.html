@@ -135,6 +135,9 @@
         border-radius: 44px;
         box-shadow: 0 16px 48px #0f172a55;
       }
+      .desktop h2 {
+        font: 20px Inter-Bold;
+      }
       .desktop aside {
         display: grid;
         gap: 12px;

@@ -16,12 +16,6 @@ import { i18n } from '../../src/i18n/i18n';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
 import { pressControl } from '../../test/renderApp';
 
-// Jest's ScrollView has no native handle, which the real sheet warns about.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 function renderThemed(element) {
   return render(
     <I18nextProvider i18n={i18n}>

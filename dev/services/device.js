@@ -12,7 +12,7 @@ function parseLocale(languageTag) {
   };
 }
 
-/** Returns the `clock`, `device` and `network` services of `simulator`. */
+/** Returns the services that report the state of `simulator`. */
 export function createDeviceServices({ getState, getNowMs, watchField }) {
   return {
     clock: { ...createClock(), getNowMs },
@@ -31,6 +31,10 @@ export function createDeviceServices({ getState, getNowMs, watchField }) {
       getModel: () => 'Preview',
       isInForeground: () => getState().isInForeground,
       onForegroundChange: handler => watchField('isInForeground', handler),
+    },
+    backgroundRefresh: {
+      start() {},
+      isAvailable: async () => (getState().platform === 'ios' ? true : null),
     },
     network: {
       isConnected: async () => getState().isConnected,

@@ -18,7 +18,8 @@ function defineState(title, actionKey, conditions) {
 
 defineScreenshots('detail', {
   recurring: defineState('Design review'),
-  'twelve-hour': defineState('Pay the rent', null, { clock: 12 }),
+  'twelve-hour': defineState('Design review', null, { clock: 12 }),
+  'half-hour-offset': defineState('Pay the rent'),
   floating: defineState('Vitamins'),
   pending: defineState('Send the invoice'),
   snooze: defineState('Send the invoice', 'common.snooze'),

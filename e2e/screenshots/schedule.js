@@ -1,5 +1,10 @@
+import { createEditorDriver } from '../support/editor';
 import { advanceClockTo, changeDevice } from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
+
+const LONGEST_TITLE = 'Quarterly planning with every regional team '
+  .repeat(3)
+  .slice(0, 120);
 
 const conditions = { sample: true };
 
@@ -38,6 +43,18 @@ defineScreenshots('schedule', {
       await page
         .getByText(t('schedule.row.dismissEarlier'))
         .evaluate(element => element.scrollIntoView({ block: 'center' }));
+    },
+  },
+  'long-title': {
+    conditions: { clock: 12 },
+    async prepare({ page, t }) {
+      const editor = createEditorDriver(page, t);
+      await editor.pressControl('schedule.empty.create');
+      await page.getByRole('textbox').first().fill(LONGEST_TITLE);
+      await editor.pressControl('common.save');
+      await page.getByRole('button', { name: LONGEST_TITLE }).waitFor();
+      await advanceClockTo(page, '2027-03-09T10:00:00Z');
+      await changeDevice(page, { isTrayOpen: false });
     },
   },
   week: { conditions, prepare: context => openView(context, 'week') },

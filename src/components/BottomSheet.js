@@ -10,8 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 function Backdrop({ style, ...backdropProps }) {
   const styles = useStyles();
@@ -73,16 +73,12 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
               ]}
             >
               <View style={styles.header}>
-                <View style={styles.titles}>
-                  <Text variant="heading" role="heading">
-                    {title}
-                  </Text>
-                  {subtitle ? (
-                    <Text variant="caption" color="onSurfaceVariant">
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </View>
+                <Heading
+                  variant="heading"
+                  title={title}
+                  subtitle={subtitle}
+                  style={styles.titles}
+                />
                 <IconButton
                   icon="close"
                   label={t('common.close')}

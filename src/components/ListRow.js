@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { spacing, WRAPPING_ROW_STYLE } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -83,13 +83,9 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.lg,
   },
-  // The value wraps below the title when both do not fit on one line.
   texts: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...WRAPPING_ROW_STYLE,
     columnGap: spacing.sm,
     paddingVertical: spacing.md,
   },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { spacing, WRAPPING_ROW_STYLE } from '../theme/tokens';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,10 +34,7 @@ export function PickerField({
 const styles = StyleSheet.create({
   texts: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...WRAPPING_ROW_STYLE,
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },

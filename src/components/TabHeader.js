@@ -1,22 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
-import { Text } from './Text';
+import { MIN_TARGET_SIZE, spacing, WRAPPING_ROW_STYLE } from '../theme/tokens';
+import { Heading } from './Heading';
 
 /** The large title of a tab. `children` are its trailing controls. */
 export function TabHeader({ title, subtitle, children }) {
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text variant="screenTitle" role="heading">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="onSurfaceVariant">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <Heading
+        variant="screenTitle"
+        title={title}
+        subtitle={subtitle}
+        style={styles.titles}
+      />
       {children ? <View style={styles.controls}>{children}</View> : null}
     </View>
   );
@@ -24,10 +20,7 @@ export function TabHeader({ title, subtitle, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...WRAPPING_ROW_STYLE,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

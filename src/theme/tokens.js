@@ -4,6 +4,14 @@ export const radii = { input: 8, button: 10, card: 12, sheet: 20, pill: 999 };
 
 export const MIN_TARGET_SIZE = 44;
 
+/** Puts two children at opposite ends, or on two lines when they do not fit. */
+export const WRAPPING_ROW_STYLE = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+};
+
 export const DISABLED_OPACITY = 0.4;
 
 export const MAX_FONT_SCALE = 2;

@@ -9,12 +9,6 @@ import {
   renderReminder,
 } from '../../../test/schedule';
 
-// Jest's ScrollView has no native handle, which the real sheet warns about.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const TUESDAYS = buildRecurrence({ freq: 'weekly', weekdays: [2] });
 const PENDING_ONE_OFF = { wallDate: '2027-03-09', recurrence: null };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '../../components/Text';
+import { Heading } from '../../components/Heading';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/tokens';
@@ -22,14 +22,12 @@ export function DetailTitle({ reminder }) {
   }
 
   return (
-    <View style={styles.titles}>
-      <Text selectable variant="title" role="heading">
-        {reminder.title}
-      </Text>
-      <Text variant="caption" color="onSurfaceVariant">
-        {summaries.join(' · ')}
-      </Text>
-    </View>
+    <Heading
+      variant="title"
+      title={reminder.title}
+      subtitle={summaries.join(' · ')}
+      style={styles.titles}
+    />
   );
 }
 

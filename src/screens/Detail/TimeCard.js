@@ -9,7 +9,7 @@ import { TimePair } from '../../components/TimePair';
 import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { spacing } from '../../theme/tokens';
+import { spacing, WRAPPING_ROW_STYLE } from '../../theme/tokens';
 
 function OccurrenceStatus({ occurrence }) {
   const { formatRelativeTime } = useFormatters();
@@ -60,10 +60,7 @@ export function TimeCard({ detail }) {
 const styles = StyleSheet.create({
   card: { gap: 14, paddingTop: spacing.lg, paddingBottom: 14 },
   statusLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...WRAPPING_ROW_STYLE,
     gap: spacing.xs,
     minHeight: 22,
   },

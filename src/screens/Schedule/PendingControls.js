@@ -11,7 +11,7 @@ import { TextButton } from '../../components/TextButton';
 import { getTarget } from '../../domain/occurrences';
 import { useUndoableDispatch } from '../../hooks/useUndoableDispatch';
 import { createStyles } from '../../theme/createStyles';
-import { spacing } from '../../theme/tokens';
+import { spacing, WRAPPING_ROW_STYLE } from '../../theme/tokens';
 
 /** The buttons of a pending row. `occurrences` are ordered latest first. */
 export function PendingControls({ occurrences }) {
@@ -63,10 +63,7 @@ export function PendingControls({ occurrences }) {
 const useStyles = createStyles(({ colors }) => ({
   doneButton: { position: 'absolute', top: 1, right: 6 },
   footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...WRAPPING_ROW_STYLE,
     marginHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,
