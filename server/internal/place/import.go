@@ -19,9 +19,6 @@ var ErrNoPlaces = errors.New("no places found, expected an unzipped GeoNames dum
 
 // refreshStatements update the materialized views without blocking searches.
 var refreshStatements = []string{
-	// The defaults make the refresh spill to disk and merge into the indexes in small steps.
-	"SET LOCAL work_mem = '64MB'",
-	"SET LOCAL gin_pending_list_limit = '64MB'",
 	"ANALYZE features",
 	"REFRESH MATERIALIZED VIEW CONCURRENTLY places",
 	"REFRESH MATERIALIZED VIEW CONCURRENTLY major_place_words",
