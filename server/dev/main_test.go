@@ -20,6 +20,11 @@ import (
 	"zonebell/server/internal/database/databasetest"
 )
 
+const (
+	waitTimeout  = 15 * time.Second
+	pollInterval = 20 * time.Millisecond
+)
+
 var executable string
 
 func TestMain(m *testing.M) {
@@ -30,6 +35,7 @@ func newCommand(t *testing.T, environment []string, arguments ...string) *exec.C
 	command := exec.CommandContext(t.Context(), executable, arguments...)
 	command.Cancel = func() error { return command.Process.Signal(syscall.SIGTERM) }
 	command.Env = append(append(os.Environ(), "HTTP_ADDRESS=127.0.0.1:0"), environment...)
+	command.Dir = t.TempDir()
 	return command
 }
 
@@ -38,7 +44,9 @@ func startCommand(t *testing.T, command *exec.Cmd) apitest.Client {
 	t.Helper()
 	stdout, err := command.StdoutPipe()
 	require.NoError(t, err)
-	command.Stderr = t.Output()
+	if command.Stderr == nil {
+		command.Stderr = t.Output()
+	}
 	require.NoError(t, command.Start())
 	t.Cleanup(func() { _ = command.Wait() })
 
@@ -96,7 +104,7 @@ func TestImportsPlacesInBackground(t *testing.T) {
 		response, err := client.SendRequest(http.MethodGet, "/places/search?q=valencia", nil)
 		require.NoError(t, err)
 		assert.Contains(t, string(response.Body), "Valencia")
-	}, 15*time.Second, 20*time.Millisecond)
+	}, waitTimeout, pollInterval)
 }
 
 func TestPreflightAllowsOnlyLoopbackOrigins(t *testing.T) {

@@ -20,16 +20,12 @@ func serveAPI(ctx context.Context, environment map[string]string) error {
 	}
 	defer database.Close(db)
 
-	var backupObjects backup.ObjectStore
-	if settings.S3.IsConfigured() {
-		backupObjects = backup.NewS3Store(settings.S3)
-	}
 	logger := newLogger(settings.LogLevel)
 	return httpapi.Run(ctx, httpapi.Options{
 		Config:            settings,
 		DB:                db,
 		Logger:            logger,
-		BackupObjects:     backupObjects,
+		BackupObjects:     backup.NewS3Store(settings.S3),
 		IsFeedbackEnabled: settings.Mail.IsConfigured(),
 		OnListening: func(addresses httpapi.Addresses) {
 			logger.Info("listening", "address", addresses.API, "metrics_address", addresses.Metrics)

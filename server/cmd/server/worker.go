@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"time"
 
 	"zonebell/server/internal/backup"
 	"zonebell/server/internal/config"
@@ -11,8 +10,6 @@ import (
 	"zonebell/server/internal/job"
 	"zonebell/server/internal/worker"
 )
-
-const redispatchDelay = time.Minute
 
 func runWorker(ctx context.Context, environment map[string]string) error {
 	settings, err := config.LoadWorker(environment)
@@ -30,10 +27,9 @@ func runWorker(ctx context.Context, environment map[string]string) error {
 	defer database.Close(db)
 
 	return worker.Run(ctx, worker.Options{
-		RedisURL:        settings.RedisURL,
-		Runner:          job.Runner{DB: db, Handlers: handlers},
-		Logger:          newLogger(settings.LogLevel),
-		RedispatchDelay: redispatchDelay,
+		RedisURL: settings.RedisURL,
+		Runner:   job.Runner{DB: db, Handlers: handlers},
+		Logger:   newLogger(settings.LogLevel),
 	})
 }
 

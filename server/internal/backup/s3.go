@@ -20,15 +20,19 @@ import (
 // responseHeaderTimeout ends an attempt on an unresponsive endpoint long before TransferTimeout.
 const responseHeaderTimeout = 20 * time.Second
 
-// S3Store is the ObjectStore on an S3-compatible service. The SDK's errors name their operation.
-type S3Store struct {
+// s3Store is the ObjectStore on an S3-compatible service. The SDK's errors name their operation.
+type s3Store struct {
 	client *s3.Client
 	bucket string
 }
 
-// NewS3Store uses only settings. It does not load the SDK's default configuration, so it reads no
-// AWS variable or shared file and never contacts an instance metadata service.
-func NewS3Store(settings config.S3) *S3Store {
+// NewS3Store returns the store of settings, or nil if S3 is not configured. It does not load the
+// SDK's default configuration, so it takes no credentials or endpoint from AWS variables, shared
+// files or an instance metadata service.
+func NewS3Store(settings config.S3) ObjectStore {
+	if !settings.IsConfigured() {
+		return nil
+	}
 	client := s3.New(s3.Options{
 		BaseEndpoint: aws.String(settings.Endpoint),
 		Region:       settings.Region,
@@ -39,11 +43,11 @@ func NewS3Store(settings config.S3) *S3Store {
 			transport.ResponseHeaderTimeout = responseHeaderTimeout
 		}),
 	})
-	return &S3Store{client: client, bucket: settings.Bucket}
+	return &s3Store{client: client, bucket: settings.Bucket}
 }
 
 // PutObject implements ObjectStore.
-func (s *S3Store) PutObject(ctx context.Context, key string, content io.ReadSeeker) error {
+func (s *s3Store) PutObject(ctx context.Context, key string, content io.ReadSeeker) error {
 	_, err := s.client.PutObject(ctx, &s3.PutObjectInput{
 		Bucket:      &s.bucket,
 		Key:         &key,
@@ -54,7 +58,7 @@ func (s *S3Store) PutObject(ctx context.Context, key string, content io.ReadSeek
 }
 
 // GetObject implements ObjectStore.
-func (s *S3Store) GetObject(ctx context.Context, key string) (io.ReadCloser, error) {
+func (s *s3Store) GetObject(ctx context.Context, key string) (io.ReadCloser, error) {
 	output, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &s.bucket, Key: &key})
 	if _, isAbsent := errors.AsType[*types.NoSuchKey](err); isAbsent {
 		return nil, fs.ErrNotExist
@@ -66,7 +70,7 @@ func (s *S3Store) GetObject(ctx context.Context, key string) (io.ReadCloser, err
 }
 
 // DeleteObject implements ObjectStore.
-func (s *S3Store) DeleteObject(ctx context.Context, key string) error {
+func (s *s3Store) DeleteObject(ctx context.Context, key string) error {
 	_, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key})
 	return err
 }

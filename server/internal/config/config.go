@@ -88,6 +88,8 @@ func (c Config) validate() error {
 		checkPositive("AUTH_REQUESTS_PER_MINUTE", c.AuthRequestsPerMinute),
 		checkPositive("SYNC_REQUESTS_PER_MINUTE", c.SyncRequestsPerMinute),
 		checkPositive("SEARCH_REQUESTS_PER_MINUTE", c.SearchRequestsPerMinute),
+		checkPositive("BACKUP_TRANSFERS_PER_HOUR", c.BackupTransfersPerHour),
+		checkPositive("FEEDBACK_REQUESTS_PER_HOUR", c.FeedbackRequestsPerHour),
 	)
 }
 

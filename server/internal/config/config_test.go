@@ -36,10 +36,18 @@ func TestLoadRejectsInvalidSetting(t *testing.T) {
 		{"SYNC_REQUESTS_PER_MINUTE", "many", `"many"`},
 		{"TRUSTED_PROXIES", "192.0.2.0/24,proxy", `"proxy"`},
 		{"LOG_LEVEL", "verbose", `"verbose"`},
+		{"BACKUP_TRANSFERS_PER_HOUR", "0", "BACKUP_TRANSFERS_PER_HOUR is 0"},
+		{"FEEDBACK_REQUESTS_PER_HOUR", "0", "FEEDBACK_REQUESTS_PER_HOUR is 0"},
+		{"S3_ENDPOINT", "s3.example.com", "S3_ENDPOINT must have the form"},
+		{"SMTP_PORT", "70000", "SMTP_PORT is 70000"},
+		{"SMTP_TLS", "ssl", `SMTP_TLS is "ssl", expected starttls, implicit or none`},
+		{"SMTP_TLS", "none", "SMTP_USERNAME requires TLS"},
+		{"FEEDBACK_SENDER", "app", `FEEDBACK_SENDER is "app"`},
+		{"FEEDBACK_RECIPIENT", "a@example.com, b@example.com", "expected one mail address"},
 	}
 	for _, test := range tests {
 		t.Run(test.name+"="+test.value, func(t *testing.T) {
-			environment := newMinimalEnvironment()
+			environment := newCompleteEnvironment()
 			environment[test.name] = test.value
 
 			_, err := config.Load(environment)

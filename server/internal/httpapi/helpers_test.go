@@ -22,6 +22,7 @@ import (
 
 	"zonebell/server/api"
 	"zonebell/server/internal/apitest"
+	"zonebell/server/internal/backup"
 	"zonebell/server/internal/config"
 	"zonebell/server/internal/database/databasetest"
 	"zonebell/server/internal/httpapi"
@@ -64,10 +65,12 @@ func startInstance(t *testing.T, db *gorm.DB, databaseURL string, overrides ...s
 	go func() {
 		defer logFile.Close()
 		exited <- httpapi.Run(ctx, httpapi.Options{
-			Config:      settings,
-			DB:          db,
-			Logger:      slog.New(slog.NewJSONHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug})),
-			OnListening: func(addresses httpapi.Addresses) { listening <- addresses },
+			Config:            settings,
+			DB:                db,
+			Logger:            slog.New(slog.NewJSONHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug})),
+			BackupObjects:     backup.NewS3Store(settings.S3),
+			IsFeedbackEnabled: settings.Mail.IsConfigured(),
+			OnListening:       func(addresses httpapi.Addresses) { listening <- addresses },
 		})
 	}()
 	shutDown := sync.OnceValue(func() error {

@@ -22,6 +22,8 @@ const (
 	jobTimeout         = 2 * time.Minute
 	shutdownTimeout    = 20 * time.Second
 	maxRetryDelay      = 15 * time.Minute
+	// A job that Redis has lost is enqueued again after redispatchDelay.
+	redispatchDelay = time.Minute
 	// asynq archives a task after its last retry, and the archived id blocks the job's next dispatch.
 	maxRetryCount = math.MaxInt32
 )
@@ -31,8 +33,6 @@ type Options struct {
 	RedisURL string
 	Runner   job.Runner
 	Logger   *slog.Logger
-	// RedispatchDelay is the time after which a job that Redis has lost is enqueued again.
-	RedispatchDelay time.Duration
 }
 
 // Run processes jobs until ctx ends, then waits for the running ones. Redis must be reachable at
@@ -62,7 +62,7 @@ func Run(ctx context.Context, options Options) error {
 	defer server.Shutdown()
 
 	queue := taskQueue{client: asynq.NewClientFromRedisClient(redisClient)}
-	relay := job.Relay{DB: options.Runner.DB, Enqueue: queue.enqueueJob, RedispatchDelay: options.RedispatchDelay}
+	relay := job.Relay{DB: options.Runner.DB, Enqueue: queue.enqueueJob, RedispatchDelay: redispatchDelay}
 	relay.Run(ctx, options.Logger)
 	return nil
 }
