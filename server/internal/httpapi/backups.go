@@ -30,7 +30,10 @@ func (h *handlers) UploadBackup(ctx context.Context, request api.UploadBackupReq
 	if err != nil {
 		return nil, fmt.Errorf("create temporary file: %w", err)
 	}
-	defer os.Remove(file.Name())
+	// Without a name, the file does not outlive a killed process.
+	if err := os.Remove(file.Name()); err != nil {
+		defer os.Remove(file.Name()) // Windows cannot remove an open file.
+	}
 	defer file.Close()
 
 	byteCount, err := copyFormPart(file, request.Body, "file", backup.MaxByteCount)

@@ -9,11 +9,13 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"zonebell/server/api"
 	"zonebell/server/internal/backup"
 	"zonebell/server/internal/backup/s3test"
 	"zonebell/server/internal/config"
+	"zonebell/server/internal/database/databasetest"
 	"zonebell/server/internal/feedback"
 	"zonebell/server/internal/feedback/smtptest"
 	"zonebell/server/internal/job"
@@ -28,11 +30,18 @@ type serverWithServices struct {
 
 func startServerWithServices(t *testing.T, overrides ...string) serverWithServices {
 	t.Helper()
+	t.Parallel()
+	db, databaseURL := databasetest.NewWithURL(t)
+	return startInstanceWithServices(t, db, databaseURL, overrides...)
+}
+
+func startInstanceWithServices(t *testing.T, db *gorm.DB, databaseURL string, overrides ...string) serverWithServices {
+	t.Helper()
 	s3Server := s3test.StartServer(t)
 	smtpServer := smtptest.StartServer(t, config.TLSModeNone)
 	environment := slices.Concat(s3Server.BuildEnvironment(), smtpServer.BuildEnvironment(), overrides)
 	environment = append(environment, "REDIS_URL=unix://"+filepath.Join(t.TempDir(), "absent.sock"))
-	return serverWithServices{testServer: startServer(t, environment...), s3: s3Server, smtp: smtpServer}
+	return serverWithServices{testServer: startInstance(t, db, databaseURL, environment...), s3: s3Server, smtp: smtpServer}
 }
 
 // runAllJobs does the work of a worker, without waiting for the delay of any job.
