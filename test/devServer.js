@@ -42,11 +42,11 @@ async function spawnServer(args, environment) {
  * Starts the Go dev server on a free port and a temporary database, which its
  * `stop` drops.
  */
-export async function startDevServer(environment) {
+export async function startDevServer(environment, extraArgs = []) {
   await promisify(execFile)('go', ['build', '-o', BINARY_PATH, './dev'], {
     cwd: SERVER_DIRECTORY,
   });
-  return spawnServer(['-temporary-database'], environment);
+  return spawnServer(['-temporary-database', ...extraArgs], environment);
 }
 
 /** Starts another instance, which a test may kill, on the database of `server`. */

@@ -2,7 +2,9 @@ import { createApiClient } from './apiClient';
 
 /** @typedef {import('../generated/api').components['schemas']} Schemas */
 
-function authorize(token) {
+const BACKUP_TIMEOUT_MS = 300000;
+
+function createAuthConfig(token) {
   return { headers: { Authorization: `Bearer ${token}` } };
 }
 
@@ -23,7 +25,7 @@ export function createApi(apiUrl) {
     createToken: syncKey => client.post('/tokens', { syncKey }).then(getBody),
 
     async deleteAccount(token) {
-      await client.delete('/account', authorize(token));
+      await client.delete('/account', createAuthConfig(token));
     },
 
     /**
@@ -32,7 +34,7 @@ export function createApi(apiUrl) {
      */
     pullRecords: (token, since) =>
       client
-        .get('/sync/pull', { ...authorize(token), params: { since } })
+        .get('/sync/pull', { ...createAuthConfig(token), params: { since } })
         .then(getBody),
 
     /**
@@ -40,7 +42,40 @@ export function createApi(apiUrl) {
      * @returns {Promise<Schemas['PushResponse']>}
      */
     pushRecords: (token, changes) =>
-      client.post('/sync/push', changes, authorize(token)).then(getBody),
+      client.post('/sync/push', changes, createAuthConfig(token)).then(getBody),
+
+    /** @returns {Promise<Schemas['Backup'][]>} */
+    listBackups: token =>
+      client.get('/backups', createAuthConfig(token)).then(getBody),
+
+    /** @returns {Promise<Schemas['Backup']>} */
+    uploadBackup: (token, text) =>
+      client
+        .postForm(
+          '/backups',
+          { file: text },
+          { ...createAuthConfig(token), timeout: BACKUP_TIMEOUT_MS },
+        )
+        .then(getBody),
+
+    /** @returns {Promise<string>} */
+    downloadBackup: (token, backupId) =>
+      client
+        .get(`/backups/${backupId}`, {
+          ...createAuthConfig(token),
+          responseType: 'text',
+          timeout: BACKUP_TIMEOUT_MS,
+        })
+        .then(getBody),
+
+    async deleteBackup(token, backupId) {
+      await client.delete(`/backups/${backupId}`, createAuthConfig(token));
+    },
+
+    /** @param {Schemas['Feedback']} feedback */
+    async sendFeedback(feedback) {
+      await client.post('/feedback', feedback);
+    },
 
     /**
      * Calls `onChange` once connected and whenever the account may have changed,

@@ -6,7 +6,11 @@ function copyAsJson(value) {
 }
 
 /** One device's connection to a fake `server`, over a fake `network`. */
-export function createFakeApi({ server = createFakeServer(), network }) {
+export function createFakeApi({
+  clock,
+  network,
+  server = createFakeServer({ getNowMs: clock.getNowMs }),
+}) {
   const state = {
     /** The endpoints whose requests take effect but whose responses are lost. */
     lostResponses: [],

@@ -1,12 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 
-import { ApiError } from '../../src/adapters/apiError';
 import {
   formatInstant,
   mapRecordKinds,
   RECORD_KINDS,
 } from '../../src/domain/records';
 import { RECORD_SCHEMAS } from '../../src/domain/recordSchemas';
+import { createApiError } from './apiError';
+import { createBackupEndpoints } from './backupEndpoints';
 
 const MAX_PUSH_RECORD_COUNT = 500;
 const TOKEN_EXPIRES_AT = '2099-01-01T00:00:00.000Z';
@@ -16,13 +17,11 @@ const TOMBSTONE_TEXT = {
   places: { name: '', address: '' },
 };
 
-export function createApiError(status, code, retryAfterMs) {
-  return new ApiError(code, { status, code, retryAfterMs });
-}
-
 /** The server's behavior in memory. Tests configure it through its `state`. */
 export function createFakeServer(overrides) {
   const state = {
+    getNowMs: Date.now,
+    receivedFeedback: [],
     syncEpoch: '1',
     pageSize: 1000,
     recordQuota: 100000,
@@ -91,11 +90,24 @@ export function createFakeServer(overrides) {
   }
 
   const endpoints = {
+    ...createBackupEndpoints(authenticate, state),
     createToken,
+
+    sendFeedback(feedback) {
+      if (feedback.message.trim() === '') {
+        throw createApiError(400, 'invalid_request');
+      }
+      state.receivedFeedback.push(feedback);
+    },
 
     createAccount(syncKey) {
       if (!accountsByKey.has(syncKey)) {
-        const account = { id: createUuid(), rows: new Map(), liveCount: 0 };
+        const account = {
+          id: createUuid(),
+          rows: new Map(),
+          liveCount: 0,
+          backups: [],
+        };
         accountsByKey.set(syncKey, account);
       }
       return createToken(syncKey);

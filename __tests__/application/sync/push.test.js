@@ -12,7 +12,7 @@ import {
   buildOccurrence,
   buildReminder,
 } from '../../../test/builders';
-import { createApiError } from '../../../test/fakes/server';
+import { createApiError } from '../../../test/fakes/apiError';
 import { flushPromises } from '../../../test/phone';
 import {
   delayNextResponse,

@@ -10,7 +10,7 @@ import {
   runSync,
 } from '../../../src/application/sync/syncThunks';
 import { buildDraft } from '../../../test/builders';
-import { createApiError } from '../../../test/fakes/server';
+import { createApiError } from '../../../test/fakes/apiError';
 import { flushPromises } from '../../../test/phone';
 import {
   delayNextResponse,

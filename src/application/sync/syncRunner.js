@@ -4,6 +4,7 @@ import { createSerialQueue } from '../serialQueue';
 import { settingsChanged } from '../settingsSlice';
 import { createAccountOpener, SyncBlockedError } from './account';
 import { createBackoffTimer } from './backoffTimer';
+import { backUpIfDue } from './cloudBackupThunks';
 import { createLiveUpdates } from './liveUpdates';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
@@ -90,12 +91,17 @@ export function createSyncRunner(services, getStore) {
   }
 
   /** Requests made during a sync share the one that follows it. */
-  function requestSync() {
+  async function requestSync() {
     queuedSync ??= enqueue(() => {
       queuedSync = null;
       return attemptSync();
     });
-    return queuedSync;
+    const hasSucceeded = await queuedSync;
+    if (hasSucceeded) {
+      // Outside the queue, so that a long upload delays no edit.
+      await getStore().dispatch(backUpIfDue());
+    }
+    return hasSucceeded;
   }
 
   function retrySync() {

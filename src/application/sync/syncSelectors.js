@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { listLiveRecords, RECORD_KINDS } from '../../domain/records';
 import {
   countWaitingChanges,
   listRejectedRecords,
 } from '../../domain/sync/outbox';
+import { hasLiveRecords } from '../../domain/sync/replica';
 import { selectRecords } from '../selectors';
 import { selectSettings } from '../settingsSlice';
 import { selectSyncPhase } from './syncPhaseSlice';
@@ -32,12 +32,15 @@ export function selectHasAccount(state) {
   return selectSync(state).position.accountId !== null;
 }
 
+/** Whether sync is on and the keychain holds the linked key. */
+export function selectIsAccountUsable(state) {
+  return selectIsSyncEnabled(state) && !selectKeyProblem(state);
+}
+
 export function selectIsKeyUnsaved(state) {
   const { keyFingerprint, unsavedKeyFingerprint } = selectSync(state);
   return (
-    selectIsSyncEnabled(state) &&
-    !selectKeyProblem(state) &&
-    keyFingerprint === unsavedKeyFingerprint
+    selectIsAccountUsable(state) && keyFingerprint === unsavedKeyFingerprint
   );
 }
 
@@ -53,8 +56,7 @@ export const selectRejectedRecords = createSelector(
 
 export const selectIsAppUpdateNeeded = createSelector(
   [selectQuarantine],
-  quarantine =>
-    RECORD_KINDS.some(kind => listLiveRecords(quarantine[kind]).length > 0),
+  hasLiveRecords,
 );
 
 /**

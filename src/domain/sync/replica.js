@@ -14,7 +14,7 @@
  * @property {object} stored The changes to write to `records`.
  * @property {object} quarantined The changes to write to `quarantine`.
  */
-import { mapRecordKinds } from '../records';
+import { listLiveRecords, mapRecordKinds, RECORD_KINDS } from '../records';
 import { getRecord, listRecords } from '../recordTable';
 
 /** Whether both versions exist and `record` was updated after `otherRecord`. */
@@ -33,6 +33,10 @@ export function findLocalVersion({ records, quarantine }, kind, id) {
   return isNewer(record, quarantinedRecord)
     ? record
     : (quarantinedRecord ?? record);
+}
+
+export function hasLiveRecords(tables) {
+  return RECORD_KINDS.some(kind => listLiveRecords(tables[kind]).length > 0);
 }
 
 /** By kind, the ids of the records in all of `changeSets`. */

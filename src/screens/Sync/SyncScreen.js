@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { deleteCloudData } from '../../application/sync/accountThunks';
 import {
   selectHasAccount,
   selectIsKeyUnsaved,
@@ -10,13 +11,14 @@ import {
 } from '../../application/sync/syncSelectors';
 import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
+import { RemoteDeletionDialog } from '../../components/RemoteDeletionDialog';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { showToast } from '../../components/Toast';
 import { useSyncSwitch } from '../../hooks/useSyncSwitch';
 import { spacing } from '../../theme/tokens';
-import { DeleteCloudDataDialog } from './DeleteCloudDataDialog';
 import { DevicesSection } from './DevicesSection';
 import { KeyEntryDialog } from './KeyEntryDialog';
 import { NewKeyDialog } from './NewKeyDialog';
@@ -94,7 +96,15 @@ export function SyncScreen({ navigation, route }) {
         <NewKeyDialog onCreated={showKey} onCancel={closeOverlay} />
       ) : null}
       {overlay === 'deletion' ? (
-        <DeleteCloudDataDialog onClose={closeOverlay} />
+        <RemoteDeletionDialog
+          title={t('sync.delete.title')}
+          message={t('sync.delete.message')}
+          deletionThunk={deleteCloudData()}
+          onDeleted={() =>
+            showToast({ message: t('sync.delete.done'), tone: 'success' })
+          }
+          onClose={closeOverlay}
+        />
       ) : null}
     </Screen>
   );
