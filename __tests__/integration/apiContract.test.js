@@ -1,4 +1,5 @@
 import { createApi } from '../../src/adapters/api';
+import { buildBackupText } from '../../test/backups';
 import {
   buildId,
   buildOccurrence,
@@ -210,6 +211,68 @@ describe.each([
       await expect(
         pushRecords({ places: buildPlaces(0, 501) }),
       ).rejects.toMatchObject({ status: 413 });
+    });
+  });
+
+  describe('backups', () => {
+    const reminder = buildReminder({ title: '会議 🔔', notes: 'One\nTwo' });
+    const text = buildBackupText({
+      reminders: [reminder],
+      occurrences: [
+        buildOccurrence(reminder, '2027-03-10'),
+        buildOccurrence(reminder, '2027-03-11', { deleted: true }),
+      ],
+    });
+    let backup;
+
+    beforeEach(async () => {
+      backup = await api.uploadBackup(session.token, text);
+    });
+
+    it('counts the bytes and live records of an upload', () => {
+      expect(backup).toEqual({
+        id: expect.any(String),
+        createdAt: expect.any(String),
+        byteCount: Buffer.byteLength(text),
+        reminderCount: 1,
+        occurrenceCount: 1,
+        placeCount: 0,
+      });
+    });
+
+    it('downloads the uploaded text unchanged', async () => {
+      expect(await api.downloadBackup(session.token, backup.id)).toBe(text);
+    });
+
+    it('lists the latest ten, newest first', async () => {
+      const expectedBackups = [];
+      while (expectedBackups.length < 10) {
+        expectedBackups.unshift(await api.uploadBackup(session.token, text));
+      }
+
+      expect(await api.listBackups(session.token)).toEqual(expectedBackups);
+    });
+
+    it('answers 404 for a deleted backup', async () => {
+      await api.deleteBackup(session.token, backup.id);
+
+      await expect(
+        api.downloadBackup(session.token, backup.id),
+      ).rejects.toMatchObject({ status: 404 });
+    });
+  });
+
+  describe('feedback', () => {
+    it('accepts a message with an empty reply address', async () => {
+      const feedback = { message: 'Hi', replyAddress: '', diagnostics: 'a: b' };
+
+      await expect(api.sendFeedback(feedback)).resolves.toBeUndefined();
+    });
+
+    it('refuses a blank message', async () => {
+      await expect(api.sendFeedback({ message: ' ' })).rejects.toMatchObject({
+        status: 400,
+      });
     });
   });
 

@@ -1,18 +1,13 @@
 import { buildId, buildRecurrence, buildReminder } from '../../test/builders';
 import { changeDevice } from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
-import { createSyncDriver, serveApi, stubResponse } from '../support/sync';
+import { createStateDefiner, serveApi, stubResponse } from '../support/sync';
 
 const UNKNOWN_KEY = '7'.repeat(26);
 
-const conditions = serveApi({ sample: true, platform: 'ios' });
-
-function defineState(prepare) {
-  return {
-    conditions,
-    prepare: ({ page, t }) => prepare(createSyncDriver(page, t), page),
-  };
-}
+const defineState = createStateDefiner(
+  serveApi({ sample: true, platform: 'ios' }),
+);
 
 /** The "Your data" group of Settings after `prepare`. */
 function defineSettingsState(prepare) {

@@ -51,18 +51,28 @@ export function createSyncDriver(page, t = getTranslator('en')) {
     await waitForText('sync.save.message');
   }
 
+  /** Ends on the Sync screen in `status`. */
+  async function setUpSync(status = 'synced') {
+    await turnSyncOn();
+    await pressControl('sync.save.confirm');
+    await waitForText(`sync.status.${status}.title`);
+  }
+
   return {
     pressControl,
     waitForText,
     openSettings,
     turnSyncOn,
+    setUpSync,
 
-    /** Ends on the Sync screen in `status`. */
-    async setUpSync(status = 'synced') {
-      await turnSyncOn();
-      await pressControl('sync.save.confirm');
-      await waitForText(`sync.status.${status}.title`);
-    },
+    /** Also waits for the automatic backup that follows the first sync. */
+    setUpSyncWithBackup: () =>
+      Promise.all([
+        page.waitForResponse(response => response.status() === 201, {
+          timeout: 0,
+        }),
+        setUpSync(),
+      ]),
 
     async submitKey(syncKey) {
       await page.getByRole('textbox').fill(syncKey);
@@ -74,4 +84,12 @@ export function createSyncDriver(page, t = getTranslator('en')) {
       await pressControl('navigation.schedule', 'tab');
     },
   };
+}
+
+/** Returns a function that makes a screenshot state of `prepare(driver, page)`. */
+export function createStateDefiner(conditions) {
+  return prepare => ({
+    conditions,
+    prepare: ({ page, t }) => prepare(createSyncDriver(page, t), page),
+  });
 }
