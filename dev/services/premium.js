@@ -30,14 +30,7 @@ function createSimulatedBilling(simulator, parameters) {
   };
 }
 
-/**
- * Returns the preview's `billing` and `ads`. Their URL parameters:
- * - `plan`: the plan already owned (none, monthly, yearly or lifetime)
- * - `expiresAt`: the end of its paid period, as an ISO instant
- * - `purchase`: the outcome of a purchase (pending, cancelled or failed)
- * - `storeDelayMs`: the latency of the store
- * - `ad=placeholder`: a placeholder instead of the release's Premium banner
- */
+/** Returns the preview's `billing` and `ads`. docs/premium.md lists their URL parameters. */
 export function createPremiumServices(simulator) {
   const parameters = Object.fromEntries(
     new URLSearchParams(simulator.getState().query),

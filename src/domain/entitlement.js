@@ -25,7 +25,7 @@ export function createVerifiedEntitlement({ plan, active, expiresAt }, nowMs) {
 
 /**
  * The entitlement after a check has failed at `nowMs`. Only forward movement of
- * the clock counts, so setting it back neither extends nor ends the validity.
+ * the clock counts, so setting it back never reduces `unverifiedMs`.
  */
 export function recordFailedCheck(entitlement, nowMs) {
   const previousCheck = entitlement.failedAt ?? entitlement.checkedAt;

@@ -43,6 +43,7 @@ export function DurationPicker({
 const useStyles = createStyles(({ colors }) => ({
   field: {
     overflow: 'hidden',
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.input,
