@@ -62,12 +62,6 @@ function typeQuery(query) {
   return fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
 
-async function openDateSheet() {
-  // Under Jest, the bottom sheet warns that its scroll view has no native handle.
-  jest.spyOn(console, 'warn').mockImplementation();
-  await pressControl('Filter by date');
-}
-
 async function selectRows(...titles) {
   await pressControl('Select');
   for (const title of titles) {
@@ -215,7 +209,7 @@ describe('filters', () => {
   it('narrows the list to the last 7 days', async () => {
     await openRecents();
 
-    await openDateSheet();
+    await pressControl('Filter by date');
     await pressControl('Last 7 days', 'radio');
 
     expect(listRowTitles()).toEqual(['Invoice', 'Dentist', 'Visa run']);
@@ -224,7 +218,7 @@ describe('filters', () => {
   it('includes both ends of a chosen date range', async () => {
     await openRecents();
 
-    await openDateSheet();
+    await pressControl('Filter by date');
     await pressControl('From, Any date');
     await fireEvent.changeText(
       screen.getByTestId('date-dialog', { includeHiddenElements: true }),

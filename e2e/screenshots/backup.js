@@ -66,8 +66,12 @@ defineScreenshots('restore', {
 
 defineScreenshots('import', {
   progress: {
-    prepare: fixtures =>
-      restoreFromFile(fixtures, buildHistoryBackupText(60000)),
+    async prepare({ page, t }) {
+      await page.evaluate(() => {
+        File.prototype.text = () => new Promise(() => {});
+      });
+      await restoreFromFile({ page, t }, buildBackupText());
+    },
   },
   invalid: {
     prepare: fixtures =>

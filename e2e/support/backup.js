@@ -2,11 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 /** Presses the button that opens the file picker, and picks a file with `text`. */
 export async function pickFile(page, buttonName, text) {
-  const fileChooser = page.waitForEvent('filechooser');
+  const chooserEvent = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();
-  await (
-    await fileChooser
-  ).setFiles({
+  const fileChooser = await chooserEvent;
+  await fileChooser.setFiles({
     name: 'zonebell-backup-2027-03-09.json',
     mimeType: 'application/json',
     buffer: Buffer.from(text),

@@ -6,39 +6,69 @@ import { convertWallTimeToUtc } from '../zones';
  * What sorting and grouping need of a stored occurrence. It does not depend on
  * the clock, so it stays valid until the record or the device zone changes.
  *
- * @typedef {{ record: object, dueMs: number, date: string }} RecentEntry
+ * @typedef {object} RecentEntry
+ * @property {object} record
+ * @property {object} shard The shard of the occurrence table that holds `record`.
+ * @property {number} dueMs
+ * @property {string} date The local date.
  */
 
-function createEntry(record, deviceZone) {
-  const { floating, wallDate, wallTime } = record;
-  const dueMs = floating
-    ? convertWallTimeToUtc(wallDate, wallTime, deviceZone)
-    : Date.parse(record.dueUtc);
-  const date = getLocalDate({ floating, wallDate, dueMs }, deviceZone);
-  return { record, dueMs, date };
+function createShardEntries(shard, deviceZone) {
+  return Object.values(shard)
+    .filter(record => !record.deleted && record.status !== 'upcoming')
+    .map(record => {
+      const { floating, wallDate, wallTime } = record;
+      const dueMs = floating
+        ? convertWallTimeToUtc(wallDate, wallTime, deviceZone)
+        : Date.parse(record.dueUtc);
+      const date = getLocalDate({ floating, wallDate, dueMs }, deviceZone);
+      return { record, shard, dueMs, date };
+    });
+}
+
+/** The id keeps simultaneous entries from swapping when one of them changes. */
+function compareNewestFirst(entry, otherEntry) {
+  return (
+    otherEntry.dueMs - entry.dueMs ||
+    (entry.record.id < otherEntry.record.id ? -1 : 1)
+  );
+}
+
+function mergeSortedEntries(entries, otherEntries) {
+  const mergedEntries = [];
+  let otherIndex = 0;
+  for (const entry of entries) {
+    while (
+      otherIndex < otherEntries.length &&
+      compareNewestFirst(otherEntries[otherIndex], entry) < 0
+    ) {
+      mergedEntries.push(otherEntries[otherIndex]);
+      otherIndex += 1;
+    }
+    mergedEntries.push(entry);
+  }
+  return mergedEntries.concat(otherEntries.slice(otherIndex));
 }
 
 /**
  * Returns a function that lists the entries of an occurrence table, newest
- * first. It converts each shard once.
+ * first. It converts and sorts only the shards that changed since its last call.
  */
 export function createEntryLister(deviceZone) {
-  const entriesByShard = new WeakMap();
+  let listedShards = new Set();
+  let entries = [];
 
-  function listShardEntries(shard) {
-    if (!entriesByShard.has(shard)) {
-      const entries = Object.values(shard)
-        .filter(record => !record.deleted && record.status !== 'upcoming')
-        .map(record => createEntry(record, deviceZone));
-      entriesByShard.set(shard, entries);
-    }
-    return entriesByShard.get(shard);
-  }
-
-  return occurrenceTable =>
-    Object.values(occurrenceTable)
-      .flatMap(listShardEntries)
-      .sort((entry, otherEntry) => otherEntry.dueMs - entry.dueMs);
+  return occurrenceTable => {
+    const shards = new Set(Object.values(occurrenceTable));
+    const keptEntries = entries.filter(entry => shards.has(entry.shard));
+    const newEntries = [...shards]
+      .filter(shard => !listedShards.has(shard))
+      .flatMap(shard => createShardEntries(shard, deviceZone))
+      .sort(compareNewestFirst);
+    listedShards = shards;
+    entries = mergeSortedEntries(keptEntries, newEntries);
+    return entries;
+  };
 }
 
 /**
