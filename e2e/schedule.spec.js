@@ -1,7 +1,10 @@
 import { openPreview } from './support/preview';
 import { expect, test } from './support/test';
 
-test.beforeEach(({ page }) => openPreview(page, { sample: true }));
+// Without the ad banner, the add button is where toasts appear.
+test.beforeEach(({ page }) =>
+  openPreview(page, { sample: true, plan: 'lifetime' }),
+);
 
 test('a swipe on the month grid pages without opening a day', async ({
   page,

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, tones } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { FlexibleText } from './FlexibleText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const TONE_ICONS = {
@@ -37,14 +37,14 @@ export function Banner({
     >
       <Icon name={icon} color={foreground} />
       <View style={styles.content}>
-        <Text
+        <FlexibleText
           variant="captionMedium"
           color={foreground}
           role={tone === 'error' ? 'alert' : undefined}
           style={styles.message}
         >
           {message}
-        </Text>
+        </FlexibleText>
         {actionLabel ? (
           <TextButton
             label={actionLabel}
@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     borderRadius: radii.card,
   },
-  // The action wraps below the message when it needs over 55% of the width.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -87,8 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   message: {
-    flexGrow: 1,
-    flexBasis: '45%',
     paddingVertical: 10,
     paddingRight: spacing.sm,
   },

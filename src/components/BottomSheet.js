@@ -2,8 +2,9 @@ import Sheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,6 +45,10 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+  // An open keyboard would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Portal>

@@ -57,6 +57,7 @@ function Caption({ time, parts }) {
       <Text
         variant="caption"
         color="onSurfaceVariant"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.captionText}
       >
         {parts.filter(Boolean).join(' · ')}

@@ -5,8 +5,8 @@ import Toast from 'react-native-toast-message';
 
 import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
+import { FlexibleText } from './FlexibleText';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -64,7 +64,7 @@ function ToastMessage({ message, actionLabel, onAction, tone }) {
       onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
     >
       {TONE_ICONS[tone] ? <Icon name={TONE_ICONS[tone]} color={tone} /> : null}
-      <Text style={styles.message}>{message}</Text>
+      <FlexibleText style={styles.message}>{message}</FlexibleText>
       {actionLabel ? (
         <TextButton label={actionLabel} onPress={handleAction} />
       ) : null}
@@ -110,5 +110,5 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: isDark ? colors.surfaceVariant : colors.surface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.md },
+  message: { paddingVertical: spacing.md },
 }));

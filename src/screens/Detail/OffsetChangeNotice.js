@@ -7,6 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToday } from '../../hooks/useToday';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Takes one result of `listOffsetChanges` as props. */
 export function OffsetChangeNotice({
   zone,
@@ -33,7 +35,10 @@ export function OffsetChangeNotice({
   const effect = t(
     `detail.offsetChange.${direction}${isLasting ? 'From' : 'On'}`,
     {
-      duration: formatLongDuration(Math.abs(shiftMin)),
+      duration: formatLongDuration(Math.abs(shiftMin)).replace(
+        ' ',
+        NO_BREAK_SPACE,
+      ),
       dates: formatList(
         formatDateSeries(isLasting ? [dates[0]] : dates, today),
       ),

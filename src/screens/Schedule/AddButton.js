@@ -12,11 +12,13 @@ const RADIUS = 16;
 /** The space that a list leaves below its last row. */
 export const ADD_BUTTON_CLEARANCE = SIZE + 2 * spacing.lg;
 
-export function AddButton({ onPress }) {
+/** Moves up for a toast. `tabBarDistance` is the height of what lies below its list. */
+export function AddButton({ tabBarDistance, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const toastHeight = useToastHeight();
-  const translateY = toastHeight > 0 ? -toastHeight - spacing.sm : 0;
+  const overlap = toastHeight - tabBarDistance;
+  const translateY = overlap > 0 ? -overlap - spacing.sm : 0;
 
   return (
     <Animated.View style={[styles.surface, { transform: [{ translateY }] }]}>

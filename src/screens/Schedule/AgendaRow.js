@@ -6,10 +6,10 @@ import { useSelector } from 'react-redux';
 
 import { selectPlace } from '../../application/placeSelectors';
 import { Card } from '../../components/Card';
+import { FlexibleText } from '../../components/FlexibleText';
 import { Icon } from '../../components/Icon';
 import { IconCaption } from '../../components/IconCaption';
 import { StatusPill } from '../../components/StatusPill';
-import { Text } from '../../components/Text';
 import { TimePair } from '../../components/TimePair';
 import { Touchable } from '../../components/Touchable';
 import { getEntryTarget } from '../../domain/agenda';
@@ -77,9 +77,9 @@ export const AgendaRow = memo(function AgendaRowContent(entry) {
             pendingOccurrences && styles.besideDoneButton,
           ]}
         >
-          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <FlexibleText variant="rowTitle" numberOfLines={2}>
             {reminder.title}
-          </Text>
+          </FlexibleText>
           <View style={styles.marks}>
             {shiftText ? (
               <StatusPill label={shiftText} tone="warning" uppercase={false} />
@@ -119,7 +119,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: 13,
   },
-  // The marks wrap below the title when they need over 60% of the width.
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -127,7 +126,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   besideDoneButton: { paddingRight: spacing.xxl },
-  title: { flexGrow: 1, flexBasis: '40%' },
   marks: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -26,6 +26,7 @@ export function ScheduleScreen({ navigation }) {
   const [view, setView] = useState('all');
   // Null follows today across midnight and travel.
   const [chosenDate, setChosenDate] = useState(null);
+  const [adHeight, setAdHeight] = useState(0);
   const date = chosenDate ?? today;
 
   function openEditor() {
@@ -72,9 +73,13 @@ export function ScheduleScreen({ navigation }) {
             onCreate={openEditor}
           />
         )}
-        {hasReminders ? <AddButton onPress={openEditor} /> : null}
+        {hasReminders ? (
+          <AddButton tabBarDistance={adHeight} onPress={openEditor} />
+        ) : null}
       </View>
-      <AdBanner />
+      <View onLayout={event => setAdHeight(event.nativeEvent.layout.height)}>
+        <AdBanner />
+      </View>
     </Screen>
   );
 }
