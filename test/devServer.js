@@ -51,7 +51,7 @@ export async function startDevServer(environment, extraArgs = []) {
 
 /** Starts another instance, which a test may kill, on the database of `server`. */
 export function startSecondInstance(server, address = '127.0.0.1:0') {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  const databaseUrl = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
   databaseUrl.pathname = server.databaseName;
   return spawnServer([], {
     DATABASE_URL: databaseUrl.href,

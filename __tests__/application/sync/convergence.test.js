@@ -24,6 +24,7 @@ import { undoUserAction } from '../../../src/application/userAction';
 import { MINUTE_MS } from '../../../src/domain/calendar';
 import { getTarget } from '../../../src/domain/occurrences';
 import { formatInstant } from '../../../src/domain/records';
+import { exportText, mergeText, replaceWithText } from '../../../test/backups';
 import {
   buildDraft,
   buildId,
@@ -41,7 +42,8 @@ import {
 } from '../../../test/syncedPhones';
 
 const SEED = 20270309;
-const RUN_COUNT = 60;
+const RUN_COUNT = 40;
+const TIMEOUT_MS = 600000;
 const REMINDER_IDS = [buildId(1), buildId(2)];
 
 const reminderIdArbitrary = fc.constantFrom(...REMINDER_IDS);
@@ -84,8 +86,8 @@ function defineOccurrenceAction(createThunk) {
 }
 
 async function advanceClocks(devices, durationMin) {
-  const nowMs = devices[0].services.clock.getNowMs();
   for (const device of devices) {
+    const nowMs = device.services.clock.getNowMs();
     await device.advanceTo(formatInstant(nowMs + durationMin * MINUTE_MS));
   }
 }
@@ -130,6 +132,12 @@ const STEPS = {
       device.services.api.state.lostResponses = endpointNames;
     },
   },
+  mergeBackup: {
+    run: ({ device, backupText }) => mergeText(device, backupText),
+  },
+  replaceWithBackup: {
+    run: ({ device, backupText }) => replaceWithText(device, backupText),
+  },
   relaunch: { run: ({ device }) => device.launch() },
   restoreDatabase: { run: ({ restoreDatabase }) => restoreDatabase() },
 };
@@ -145,14 +153,14 @@ const stepArbitrary = fc.oneof(
   })),
 );
 
-async function launchDevices(server) {
+async function launchDevices(server, [secondOptions, thirdOptions]) {
   const recurrence = buildRecurrence({ endDate: '2027-03-25' });
   const reminders = REMINDER_IDS.map(id => buildReminder({ id, recurrence }));
   const phone = await launchSyncedPhone({ server, records: { reminders } });
   return [
     phone,
-    await launchLinkedPhone(phone),
-    await launchLinkedPhone(phone),
+    await launchLinkedPhone(phone, secondOptions),
+    await launchLinkedPhone(phone, thirdOptions),
   ];
 }
 
@@ -166,21 +174,18 @@ function findLatestEdits(devices) {
   return new Map(editTimes);
 }
 
-function describeDevice(device) {
-  return {
-    records: listStoredRecords(device),
-    alertTimes: device.listAlertTimes(),
-    badgeCount: device.select(selectBadgeCount),
-  };
-}
-
-async function assertConvergence(steps) {
+/** Runs `steps`, then syncs every device without faults. */
+async function runScenario(steps, deviceOptions) {
   const server = createFakeServer({ pageSize: 3 });
-  const devices = await launchDevices(server);
-  const restoreDatabase = server.backUpDatabase();
+  const devices = await launchDevices(server, deviceOptions);
+  const scenario = {
+    devices,
+    backupText: await exportText(devices[0]),
+    restoreDatabase: server.backUpDatabase(),
+  };
   for (const { name, deviceIndex, argument } of steps) {
     const device = devices[deviceIndex];
-    await STEPS[name].run({ device, devices, restoreDatabase }, argument);
+    await STEPS[name].run({ ...scenario, device }, argument);
     await flushPromises();
   }
   const expectedEdits = findLatestEdits(devices);
@@ -190,28 +195,49 @@ async function assertConvergence(steps) {
     await setConnected(device, true);
   }
   await syncPhones(...devices);
-
-  for (const device of devices) {
-    expect(describeDevice(device)).toEqual(describeDevice(devices[0]));
-    expect(device.select(selectSyncStatus)).toBe('synced');
-    expect(device.select(selectWaitingCount)).toBe(0);
-  }
-  const edits = findLatestEdits(devices);
-  expectedEdits.forEach((updatedAtMs, id) =>
-    expect(edits.get(id)).toBeGreaterThanOrEqual(updatedAtMs),
-  );
+  return { devices, expectedEdits };
 }
 
-it('brings three devices to the same records, alerts and badge, with no edit lost', async () => {
-  const stepsArbitrary = fc.array(stepArbitrary, {
-    maxLength: 60,
-    size: 'max',
-  });
+/** Asserts that `describeDevice` ends equal on all devices, with no edit lost. */
+function assertConvergence(describeDevice, deviceOptions = []) {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
+    async steps => {
+      const { devices, expectedEdits } = await runScenario(
+        steps,
+        deviceOptions,
+      );
 
-  await fc.assert(
-    fc
-      .asyncProperty(stepsArbitrary, assertConvergence)
-      .afterEach(jest.clearAllTimers),
-    { seed: SEED, numRuns: RUN_COUNT },
+      for (const device of devices) {
+        expect(describeDevice(device)).toEqual(describeDevice(devices[0]));
+        expect(device.select(selectSyncStatus)).toBe('synced');
+        expect(device.select(selectWaitingCount)).toBe(0);
+      }
+      const edits = findLatestEdits(devices);
+      expectedEdits.forEach((updatedAtMs, id) =>
+        expect(edits.get(id)).toBeGreaterThanOrEqual(updatedAtMs),
+      );
+    },
   );
-}, 600000);
+  return fc.assert(property.afterEach(jest.clearAllTimers), {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+  });
+}
+
+jest.setTimeout(TIMEOUT_MS);
+
+it('brings three devices to the same records, alerts and badge', async () => {
+  await assertConvergence(device => ({
+    records: listStoredRecords(device),
+    alertTimes: device.listAlertTimes(),
+    badgeCount: device.select(selectBadgeCount),
+  }));
+});
+
+it('brings devices with different zones and clocks to the same records', async () => {
+  await assertConvergence(listStoredRecords, [
+    { zone: 'Asia/Tokyo', now: '2027-03-09T11:41Z' },
+    { zone: 'Pacific/Honolulu', now: '2027-03-09T07:41Z' },
+  ]);
+});

@@ -36,12 +36,9 @@ export const keyEntrySchema = Joi.object({
   syncKey: Joi.string().custom(normalizeSyncKey).pattern(KEY_PATTERN),
 });
 
-export function splitSyncKey(syncKey) {
-  return GROUPS_PATTERN.exec(syncKey).slice(1);
-}
-
-export function formatSyncKey(syncKey) {
-  return splitSyncKey(syncKey).join('-');
+/** Six hyphenated groups, with `middleSeparator` after the third. */
+export function formatSyncKey(syncKey, middleSeparator = '-') {
+  return syncKey.replace(GROUPS_PATTERN, `$1-$2-$3${middleSeparator}$4-$5-$6`);
 }
 
 /**

@@ -7,7 +7,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { IconCaption } from '../../components/IconCaption';
 import { Text } from '../../components/Text';
-import { formatSyncKey, splitSyncKey } from '../../domain/sync/syncKey';
+import { formatSyncKey } from '../../domain/sync/syncKey';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 
@@ -15,7 +15,6 @@ export function SyncKeyCard({ syncKey }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const [isCopied, setIsCopied] = useState(false);
-  const groups = splitSyncKey(syncKey);
 
   async function copyKey() {
     await sharing.copyText(formatSyncKey(syncKey));
@@ -24,17 +23,16 @@ export function SyncKeyCard({ syncKey }) {
 
   return (
     <>
-      <Card
-        accessible
-        // The spaces make a screen reader spell the key.
-        aria-label={groups.map(group => [...group].join(' ')).join(', ')}
-        style={styles.groups}
-      >
-        {groups.map((group, index) => (
-          <Text key={index} variant="time" align="center" style={styles.group}>
-            {group}
-          </Text>
-        ))}
+      <Card style={styles.card}>
+        <Text
+          variant="time"
+          align="center"
+          // The spaces make a screen reader spell the key.
+          aria-label={[...syncKey].join(' ')}
+          style={styles.key}
+        >
+          {formatSyncKey(syncKey, '\n')}
+        </Text>
       </Card>
       <IconCaption icon="lock-outline" style={styles.warning}>
         {t('sync.key.warning')}
@@ -58,14 +56,7 @@ export function SyncKeyCard({ syncKey }) {
 }
 
 const styles = StyleSheet.create({
-  groups: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 0,
-    marginTop: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.lg,
-  },
-  group: { flexGrow: 1, minWidth: '33%', fontSize: 20, letterSpacing: 1 },
+  card: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
+  key: { lineHeight: 34, letterSpacing: 1 },
   warning: { marginBottom: spacing.sm },
 });
