@@ -67,6 +67,20 @@ describe('buildRangeAgenda', () => {
     ]);
   });
 
+  it('omits a skipped occurrence whose wall date has already ended in UTC', () => {
+    const reminder = buildReminder({
+      tz: 'Pacific/Honolulu',
+      wallDate: '2027-03-08',
+      wallTime: '23:30',
+    });
+    const changes = {
+      reminders: [reminder],
+      occurrences: [buildOccurrence(reminder, '2027-03-08', SKIPPED)],
+    };
+
+    expect(listRange(changes, '2027-03-09', '2027-03-09')).toEqual([]);
+  });
+
   it('lists a skipped date again after the time changes', () => {
     const changes = {
       reminders: [buildReminder({ wallTime: '10:00' })],

@@ -1,6 +1,7 @@
 /** The rows of the Schedule's views. */
 import { addDays } from './calendar';
 import { isInRange } from './calendarPage';
+import { memoize } from './memoize';
 import { createOccurrenceId } from './occurrenceId';
 import {
   describeDueDate,
@@ -17,7 +18,7 @@ import {
   getSchedule,
   listActiveReminders,
 } from './reminderSchedule';
-import { convertWallTimeToUtc } from './zones';
+import { convertUtcToWallTime, convertWallTimeToUtc } from './zones';
 
 /**
  * An entry has no occurrence id, because deriving one for every date of a month
@@ -45,25 +46,25 @@ const listPausedReminders = createRecordFilter(
   reminder => reminder.paused && !reminder.deleted,
 );
 
-// A future due date is omitted only if it is resolved, or if it is floating and
-// came due before westward travel.
-const listOverridingRecords = createRecordFilter(
-  record => record.resolvedAt !== null || record.floating,
+const getRecordFilterFrom = memoize(fromDate =>
+  createRecordFilter(record => record.wallDate >= fromDate),
 );
 
-/** Returns a test that is false for a due date that no stored record can omit. */
-function createOverrideTest(records) {
-  const lastDates = new Map();
-  const mayBeOverridden = (reminderId, wallDate) =>
-    wallDate <= (lastDates.get(reminderId) ?? '');
-  for (const { reminderId, wallDate } of listOverridingRecords(
-    records.occurrences,
-  )) {
-    if (!mayBeOverridden(reminderId, wallDate)) {
-      lastDates.set(reminderId, wallDate);
-    }
-  }
-  return mayBeOverridden;
+/**
+ * Returns `hasRecord(reminderId, wallDate)` for future due dates. One without a
+ * stored record is upcoming, and needs no occurrence id to tell.
+ */
+function createRecordTest(records, { nowMs }) {
+  // No zone's date is more than a day behind that of UTC.
+  const fromDate = addDays(convertUtcToWallTime(nowMs, 'UTC').date, -1);
+  const recordsByReminderId = groupBy(
+    getRecordFilterFrom(fromDate)(records.occurrences),
+    record => record.reminderId,
+  );
+  return (reminderId, wallDate) =>
+    recordsByReminderId[reminderId]?.some(
+      record => record.wallDate === wallDate,
+    );
 }
 
 function createEntry(status, reminder, { wallDate, dueMs }, deviceZone) {
@@ -126,13 +127,13 @@ export function getNominalDueDate(reminder, context) {
 
 function listNextEntries(records, context) {
   const { nowMs, deviceZone } = context;
-  const mayBeOverridden = createOverrideTest(records);
+  const hasRecord = createRecordTest(records, context);
   return listActiveReminders(records.reminders).flatMap(reminder => {
     let [next] = listDueDates(getSchedule(reminder, deviceZone), {
       afterMs: nowMs,
       limit: 1,
     });
-    if (next && mayBeOverridden(reminder.id, next.wallDate)) {
+    if (next && hasRecord(reminder.id, next.wallDate)) {
       next = findNextOccurrence(records, reminder, context);
     }
     return next ? createEntry('upcoming', reminder, next, deviceZone) : [];
@@ -167,10 +168,10 @@ export function buildOverviewAgenda(records, pendingOccurrences, context) {
 
 function listUpcomingEntries(records, timeRange, context) {
   const { nowMs, deviceZone } = context;
-  const mayBeOverridden = createOverrideTest(records);
+  const hasRecord = createRecordTest(records, context);
 
   function isUpcoming(reminder, dueDate) {
-    if (!mayBeOverridden(reminder.id, dueDate.wallDate)) {
+    if (!hasRecord(reminder.id, dueDate.wallDate)) {
       return true;
     }
     const occurrence = describeDueDate(records, reminder, dueDate, context);
