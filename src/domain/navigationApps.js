@@ -6,6 +6,8 @@ const SYSTEM_APP_ID = 'system';
 /** Amap, Baidu and Naver require the caller's identifier. */
 const CALLER_ID = 'app.zonebell';
 
+const DETECTION_PLACE = { name: '', address: '', lat: 0, lon: 0 };
+
 function buildSystemUrl({ coordinates, text }, platform) {
   return platform === 'ios'
     ? `maps://?daddr=${coordinates ?? text}`
@@ -57,22 +59,9 @@ const URL_BUILDERS = {
   kakao: buildKakaoUrl,
 };
 
-// Info.plist and AndroidManifest.xml must declare each of these schemes.
-const DETECTION_SCHEMES = {
-  google: { ios: 'comgooglemaps', android: 'google.navigation' },
-  waze: { ios: 'waze', android: 'waze' },
-  amap: { ios: 'iosamap', android: 'amapuri' },
-  baidu: { ios: 'baidumap', android: 'baidumap' },
-  naver: { ios: 'nmap', android: 'nmap' },
-  kakao: { ios: 'kakaomap', android: 'kakaomap' },
-};
-
-export const INSTALLABLE_APP_IDS = Object.keys(DETECTION_SCHEMES);
-
-/** A URL that the device can open only if `appId` is installed. */
-export function buildDetectionUrl(appId, platform) {
-  return `${DETECTION_SCHEMES[appId][platform]}://`;
-}
+export const INSTALLABLE_APP_IDS = Object.keys(URL_BUILDERS).filter(
+  appId => appId !== SYSTEM_APP_ID,
+);
 
 /** Passes the coordinates of `place`, else its address, else its name. */
 export function buildDirectionsUrl(appId, place, platform) {
@@ -85,6 +74,19 @@ export function buildDirectionsUrl(appId, place, platform) {
     text: encodeURIComponent(address || name),
   };
   return URL_BUILDERS[appId](destination, platform);
+}
+
+/**
+ * A URL that the device can open only if `appId` is installed. It is complete,
+ * since an Android intent filter may also match the host. Info.plist and
+ * AndroidManifest.xml must declare its scheme.
+ */
+export function buildDetectionUrl(appId, platform) {
+  if (appId === 'google') {
+    // A browser could open Google's directions URL.
+    return platform === 'ios' ? 'comgooglemaps://' : 'google.navigation:q=0,0';
+  }
+  return buildDirectionsUrl(appId, DETECTION_PLACE, platform);
 }
 
 /** The system app is the default while `preferredAppId` is not installed. */
