@@ -22,6 +22,19 @@ describe('listPlaceSections', () => {
     },
   );
 
+  it('lists the selected place once, before the other saved places', () => {
+    expect(
+      listPlaceSections('', {
+        selectedPlace: station,
+        savedPlaces: [cafe, station],
+        results: [],
+      }),
+    ).toEqual([
+      { key: 'selected', data: [station] },
+      { key: 'saved', data: [cafe] },
+    ]);
+  });
+
   it('omits a result that is listed as saved', () => {
     expect(
       listPlaceSections('station', {

@@ -151,6 +151,14 @@ defineScreenshots('place-picker', {
     await editor.pressControl('places.nearMe', 'checkbox');
   }),
   'no-results': defineNewState(editor => editor.searchPlaces('12 Qqqq Street')),
+  loading: defineNewState(
+    async (editor, page) => {
+      // A handler that does not respond leaves the request pending.
+      await page.route('**/places/search?*', () => {});
+      await editor.searchPlaces('tokyo');
+    },
+    { api: '/api' },
+  ),
   offline: defineNewState(editor => editor.searchPlaces('tokyo'), {
     offline: true,
   }),

@@ -42,13 +42,22 @@ function filterPlaces(places, query) {
   });
 }
 
+function excludePlaces(places, excludedPlaces) {
+  const excludedIds = new Set(excludedPlaces.map(place => place.id));
+  return places.filter(place => !excludedIds.has(place.id));
+}
+
 /** The place picker's non-empty sections. No place is listed twice. */
-export function listPlaceSections(query, { savedPlaces, results }) {
-  const savedMatches = filterPlaces(savedPlaces, query);
-  const listedIds = new Set(savedMatches.map(place => place.id));
+export function listPlaceSections(
+  query,
+  { selectedPlace, savedPlaces, results },
+) {
+  const selected = filterPlaces(selectedPlace ? [selectedPlace] : [], query);
+  const saved = excludePlaces(filterPlaces(savedPlaces, query), selected);
   return [
-    { key: 'saved', data: savedMatches },
-    { key: 'results', data: results.filter(place => !listedIds.has(place.id)) },
+    { key: 'selected', data: selected },
+    { key: 'saved', data: saved },
+    { key: 'results', data: excludePlaces(results, [...selected, ...saved]) },
   ].filter(section => section.data.length > 0);
 }
 

@@ -159,7 +159,7 @@ describe('a chosen place', () => {
     const phone = await editOfficeReminder();
     await pressControl('Location, Office');
 
-    await pressControl('Remove location');
+    await pressControl('Remove');
 
     expect(await saveAndReadReminder(phone)).toMatchObject({ placeId: null });
     expect(listSavedNames(phone)).toEqual(['Office']);

@@ -5,7 +5,6 @@ import { RowGroupItem } from '../../components/RowGroup';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
-import { StackHeader } from '../../components/StackHeader';
 import { spacing } from '../../theme/tokens';
 
 /**
@@ -13,7 +12,7 @@ import { spacing } from '../../theme/tokens';
  * of the SearchField. Other props go to the SectionList.
  */
 export function PickerScreen({
-  title,
+  header,
   search,
   getSectionTitle,
   renderRow,
@@ -26,7 +25,7 @@ export function PickerScreen({
   }, [search.value]);
 
   return (
-    <Screen scrollable={false} header={<StackHeader title={title} />}>
+    <Screen scrollable={false} header={header}>
       <SearchField style={styles.search} {...search} />
       <SectionList
         ref={listRef}

@@ -7,6 +7,7 @@ import { sendFeedback } from '../../application/feedback/feedbackThunks';
 import { HTTP_STATUS } from '../../application/httpStatus';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
@@ -14,7 +15,6 @@ import { formatDiagnostics, MAX_MESSAGE_LENGTH } from '../../domain/feedback';
 import { useRequestErrorFormatter } from '../../hooks/useRequestErrorFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useThunkRequest } from '../../hooks/useThunkRequest';
-import { FormTextField } from '../Editor/FormTextField';
 import { DiagnosticsField } from './DiagnosticsField';
 import { useFeedbackForm } from './useFeedbackForm';
 

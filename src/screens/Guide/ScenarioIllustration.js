@@ -10,7 +10,7 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { createStyles } from '../../theme/createStyles';
 import { radii, spacing } from '../../theme/tokens';
 
-/** In a lower window, the icon and the bands would push the text out of view. */
+/** In a lower window, the icon would push the text out of view. */
 const MIN_FULL_WINDOW_HEIGHT = 720;
 
 const SCENARIO_ICONS = {
@@ -31,7 +31,7 @@ export function ScenarioIllustration({ scenario, title }) {
   const timeProps = { dueMs: scenario.dueMs, tz, deviceZone, floating };
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, !isFullSize && styles.compactPanel]}>
       {isFullSize ? (
         <View style={styles.icon}>
           <HeroIcon icon={SCENARIO_ICONS[scenario.id]} />
@@ -49,7 +49,7 @@ export function ScenarioIllustration({ scenario, title }) {
         </View>
         <TimePair {...timeProps} />
       </Card>
-      {isFullSize ? <HourBands {...timeProps} /> : null}
+      <HourBands {...timeProps} />
     </View>
   );
 }
@@ -62,6 +62,13 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.background,
+  },
+  // Extends to the card's edges, so that each time fits on one line.
+  compactPanel: {
+    marginTop: -spacing.lg,
+    marginHorizontal: -spacing.lg,
+    padding: spacing.sm,
+    borderRadius: 0,
   },
   icon: { marginVertical: spacing.md },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -5,13 +5,13 @@ import { useDispatch } from 'react-redux';
 import { saveReminderWithPlace } from '../../../application/placeThunks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import {
   MAX_NOTES_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../../../domain/fieldSchemas';
-import { FormTextField } from '../FormTextField';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { EarlyAlertChips } from './EarlyAlertChips';
 import { OptionsCard } from './OptionsCard';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { FormTextField } from '../../../components/FormTextField';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_PLACE_NAME_LENGTH,
 } from '../../../domain/fieldSchemas';
 import { placeFormSchema } from '../../../domain/formSchemas';
 import { hasCoordinates } from '../../../domain/places';
-import { FormTextField } from '../FormTextField';
 
 const resolver = joiResolver(placeFormSchema);
 

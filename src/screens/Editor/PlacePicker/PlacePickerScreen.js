@@ -6,6 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import { selectSavedPlaces } from '../../../application/placeSelectors';
 import { Banner } from '../../../components/Banner';
 import { LoadingState } from '../../../components/LoadingState';
+import { StackHeader } from '../../../components/StackHeader';
 import {
   createManualPlace,
   listPlaceSections,
@@ -18,9 +19,14 @@ import { PlaceDialog } from './PlaceDialog';
 import { PlaceRow } from './PlaceRow';
 import { SavedPlaceActions } from './SavedPlaceActions';
 import { SearchOptions } from './SearchOptions';
-import { SelectedPlace } from './SelectedPlace';
 import { useCurrentLocation } from './useCurrentLocation';
 import { usePlaceSearch } from './usePlaceSearch';
+
+const SECTION_ICONS = {
+  selected: 'map-marker-check',
+  saved: 'bookmark-outline',
+  results: 'map-marker-outline',
+};
 
 export function PlacePickerScreen({ navigation }) {
   const { t } = useTranslation();
@@ -36,12 +42,24 @@ export function PlacePickerScreen({ navigation }) {
     query,
     location.coordinates,
   );
-  const sections = listPlaceSections(query, { savedPlaces, results });
+  const sections = listPlaceSections(query, {
+    selectedPlace,
+    savedPlaces,
+    results,
+  });
   const hasRows = sections.length > 0;
 
+  function isSaved(place) {
+    return savedPlaces.some(({ id }) => id === place.id);
+  }
+
   function choosePlace(place) {
-    const isSaved = savedPlaces.some(({ id }) => id === place?.id);
-    setFields({ placeId: place?.id ?? null, newPlace: isSaved ? null : place });
+    setFields({ placeId: place.id, newPlace: isSaved(place) ? null : place });
+    navigation.popTo('ReminderForm');
+  }
+
+  function removePlace() {
+    setFields({ placeId: null, newPlace: null });
     navigation.popTo('ReminderForm');
   }
 
@@ -57,16 +75,15 @@ export function PlacePickerScreen({ navigation }) {
   }
 
   function renderRow(place, section) {
-    const rowProps = { place, onPress: () => choosePlace(place) };
-    if (section.key === 'results') {
-      return <PlaceRow icon="map-marker-outline" {...rowProps} />;
-    }
-    const action = {
-      icon: 'dots-horizontal',
-      label: t('places.options', { name: place.name }),
-      onPress: () => setMenuPlace(place),
-    };
-    return <PlaceRow icon="bookmark-outline" action={action} {...rowProps} />;
+    const hasMenu = section.key !== 'results' && isSaved(place);
+    return (
+      <PlaceRow
+        place={place}
+        icon={SECTION_ICONS[section.key]}
+        onPress={() => choosePlace(place)}
+        onOpenMenu={hasMenu ? () => setMenuPlace(place) : undefined}
+      />
+    );
   }
 
   const listHeader = (
@@ -80,21 +97,22 @@ export function PlacePickerScreen({ navigation }) {
           onAction={retrySearch}
         />
       ) : null}
-      {selectedPlace && query === '' ? (
-        <SelectedPlace
-          place={selectedPlace}
-          onRemove={() => choosePlace(null)}
-        />
-      ) : null}
     </>
   );
 
   return (
     <>
       <PickerScreen
-        title={t('places.title')}
+        header={
+          <StackHeader
+            title={t('places.title')}
+            actionLabel={selectedPlace && t('places.remove')}
+            onAction={removePlace}
+          />
+        }
         search={{
           label: t('places.search'),
+          autoFocus: !hasRows,
           maxLength: MAX_PLACE_QUERY_LENGTH,
           value: typedQuery,
           onChangeText: setTypedQuery,

@@ -1,11 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { spacing } from '../../../theme/tokens';
 
-/** The optional `action` holds the props of an IconButton beside the row. */
-export function PlaceRow({ place, icon, action, onPress }) {
+/** With `onOpenMenu`, a menu button stands beside the row. */
+export function PlaceRow({ place, icon, onPress, onOpenMenu }) {
+  const { t } = useTranslation();
+
   return (
     <View style={styles.container}>
       <ListRow
@@ -17,12 +20,14 @@ export function PlaceRow({ place, icon, action, onPress }) {
         style={styles.row}
         onPress={onPress}
       />
-      {action ? (
+      {onOpenMenu ? (
         <IconButton
+          icon="dots-horizontal"
+          label={t('places.options', { name: place.name })}
           size={20}
           color="onSurfaceVariant"
-          style={styles.action}
-          {...action}
+          style={styles.menuButton}
+          onPress={onOpenMenu}
         />
       ) : null}
     </View>
@@ -32,5 +37,5 @@ export function PlaceRow({ place, icon, action, onPress }) {
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
-  action: { marginRight: spacing.xs },
+  menuButton: { marginRight: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectSettings } from '../../../application/settingsSlice';
 import { EmptyState } from '../../../components/EmptyState';
+import { StackHeader } from '../../../components/StackHeader';
 import {
   isZoneChoiceSelected,
   listZoneSections,
@@ -50,7 +51,7 @@ export function ZonePickerScreen({ navigation }) {
 
   return (
     <PickerScreen
-      title={t('zonePicker.title')}
+      header={<StackHeader title={t('zonePicker.title')} />}
       search={{
         label: t('zonePicker.search'),
         value: typedQuery,

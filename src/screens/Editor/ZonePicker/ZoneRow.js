@@ -58,8 +58,9 @@ export function ZoneRow({ tz, matchedName, ...rowProps }) {
   const city = getZoneCity(tz, i18n.language);
   const subtitleParts = [
     getZoneCountry(tz, i18n.language),
-    matchedName && t('zonePicker.cityTime', { city }),
-    getZoneAbbreviation(tz, nowMs),
+    matchedName
+      ? t('zonePicker.cityTime', { city })
+      : getZoneAbbreviation(tz, nowMs),
   ];
 
   return (

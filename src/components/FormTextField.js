@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../components/TextField';
+import { TextField } from './TextField';
 
 /**
  * A TextField bound to the form field `name`. Text over `lengthLimit` is kept
