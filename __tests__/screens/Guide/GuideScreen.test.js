@@ -42,7 +42,7 @@ it('shows the next scenario without a swipe', async () => {
 
 it('closes from the last scenario', async () => {
   await openGuide();
-  await showScenario('A birthday that starts far away');
+  await showScenario('A birthday in another part of the world');
 
   await pressControl('Done');
 

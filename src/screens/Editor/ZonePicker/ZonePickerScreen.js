@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -22,8 +22,7 @@ export function ZonePickerScreen({ navigation }) {
   const recentZones = useSelector(state => selectSettings(state).recentZones);
   const schedule = useFormSchedule();
   const setFields = useSetFields();
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
+  const [query, setQuery] = useState('');
   const sections = useMemo(
     () => listZoneSections(query, { recentZones, deviceZone, language, nowMs }),
     [query, recentZones, deviceZone, language, nowMs],
@@ -54,9 +53,9 @@ export function ZonePickerScreen({ navigation }) {
       header={<StackHeader title={t('zonePicker.title')} />}
       search={{
         label: t('zonePicker.search'),
-        value: typedQuery,
+        value: query,
         onFocus: preloadZoneSearch,
-        onChangeText: setTypedQuery,
+        onChangeText: setQuery,
       }}
       sections={sections}
       keyExtractor={choice => (choice.floating ? 'floating' : choice.tz)}
