@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import {
-  canDismissEntry,
+  applyStatusOverrides,
   createEntryLister,
   findStatusOverrides,
 } from '../domain/recents/entries';
@@ -22,20 +22,25 @@ const selectEntryLister = createSelector(
   LAST_RESULT_ONLY,
 );
 
-const selectAllEntries = createSelector(
+const selectStoredEntries = createSelector(
   [selectEntryLister, state => selectRecords(state).occurrences],
   (listEntries, occurrenceTable) => listEntries(occurrenceTable),
 );
 
 /** Keeps its identity over a minute tick, so that nothing is filtered again. */
 const selectStatusOverrides = createSelector(
-  [selectRecords, selectAllEntries, selectTimeContext],
+  [selectRecords, selectStoredEntries, selectTimeContext],
   findStatusOverrides,
   { ...LAST_RESULT_ONLY, memoizeOptions: { resultEqualityCheck: hasSameJson } },
 );
 
+const selectPresentedEntries = createSelector(
+  [selectStoredEntries, selectStatusOverrides],
+  applyStatusOverrides,
+);
+
 const selectEntrySearch = createSelector(
-  [state => selectRecords(state).reminders, selectAllEntries],
+  [state => selectRecords(state).reminders, selectPresentedEntries],
   createEntrySearch,
 );
 
@@ -49,18 +54,9 @@ const selectSearchResults = createSelector(
 export const selectRecentEntries = createSelector(
   [
     selectSearchResults,
-    selectStatusOverrides,
     (state, filter) => filter.status,
     (state, filter) => filter.dateRange,
   ],
   filterEntries,
   LAST_RESULT_ONLY,
 );
-
-export function selectDismissibleEntries(state, entries) {
-  const statusOverrides = selectStatusOverrides(state);
-  const context = selectTimeContext(state);
-  return entries.filter(entry =>
-    canDismissEntry(entry, statusOverrides, context),
-  );
-}

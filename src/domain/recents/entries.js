@@ -3,14 +3,15 @@ import { describeRecord, getLocalDate } from '../occurrences';
 import { convertWallTimeToUtc } from '../zones';
 
 /**
- * What sorting and grouping need of a stored occurrence. It does not depend on
- * the clock, so it stays valid until the record or the device zone changes.
+ * What sorting and filtering need of a stored occurrence. It is valid until the
+ * record or the device zone changes; only `status` can depend on the clock.
  *
  * @typedef {object} RecentEntry
  * @property {object} record
  * @property {object} shard The shard of the occurrence table that holds `record`.
  * @property {number} dueMs
  * @property {string} date The local date.
+ * @property {string} status
  */
 
 function createShardEntries(shard, deviceZone) {
@@ -22,7 +23,7 @@ function createShardEntries(shard, deviceZone) {
         ? convertWallTimeToUtc(wallDate, wallTime, deviceZone)
         : Date.parse(record.dueUtc);
       const date = getLocalDate({ floating, wallDate, dueMs }, deviceZone);
-      return { record, shard, dueMs, date };
+      return { record, shard, dueMs, date, status: record.status };
     });
 }
 
@@ -88,28 +89,34 @@ export function findStatusOverrides(records, entries, context) {
   return Object.fromEntries(overrides);
 }
 
-export function getEntryStatus({ record }, statusOverrides) {
-  return statusOverrides[record.id] ?? record.status;
+/** Gives `entries` their presented status, and drops what is upcoming here. */
+export function applyStatusOverrides(entries, statusOverrides) {
+  if (Object.keys(statusOverrides).length === 0) {
+    return entries;
+  }
+  return entries
+    .map(entry => {
+      const status = statusOverrides[entry.record.id];
+      return status ? { ...entry, status } : entry;
+    })
+    .filter(entry => entry.status !== 'upcoming');
 }
 
-/** Whether Dismiss has an effect: it clears the badge or stops a snooze. */
-export function canDismissEntry(entry, statusOverrides, { nowMs }) {
-  return (
-    getEntryStatus(entry, statusOverrides) === 'pending' ||
-    Date.parse(entry.record.snoozedUntil) > nowMs
-  );
+/** Whether Dismiss has an effect: it lowers the badge or stops a snooze. */
+export function canDismissEntry({ status, record }, nowMs) {
+  return status === 'pending' || Date.parse(record.snoozedUntil) > nowMs;
 }
 
 /** @returns {{ key: string, data: RecentEntry[] }[]} `key` is the local date. */
 export function groupEntriesByDate(entries) {
   const sectionsByDate = new Map();
+  let section;
   for (const entry of entries) {
-    const section = sectionsByDate.get(entry.date);
-    if (section) {
-      section.data.push(entry);
-    } else {
-      sectionsByDate.set(entry.date, { key: entry.date, data: [entry] });
+    if (section?.key !== entry.date) {
+      section = sectionsByDate.get(entry.date) ?? { key: entry.date, data: [] };
+      sectionsByDate.set(entry.date, section);
     }
+    section.data.push(entry);
   }
   return [...sectionsByDate.values()];
 }

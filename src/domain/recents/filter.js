@@ -1,5 +1,4 @@
 import { addDays } from '../calendar';
-import { getEntryStatus } from './entries';
 
 export const FILTER_STATUSES = ['pending', 'done', 'dismissed', 'skipped'];
 
@@ -38,15 +37,11 @@ export function setDateBound(range, bound, date) {
   return isReversed ? { fromDate: date, toDate: date } : { fromDate, toDate };
 }
 
-/** Applies the status and the date range, and drops what is upcoming here. */
-export function filterEntries(entries, statusOverrides, status, dateRange) {
-  const { fromDate, toDate } = dateRange;
-  return entries.filter(entry => {
-    const entryStatus = getEntryStatus(entry, statusOverrides);
-    return (
-      (status === null ? entryStatus !== 'upcoming' : entryStatus === status) &&
+export function filterEntries(entries, status, { fromDate, toDate }) {
+  return entries.filter(
+    entry =>
+      (status === null || entry.status === status) &&
       (fromDate === null || entry.date >= fromDate) &&
-      (toDate === null || entry.date <= toDate)
-    );
-  });
+      (toDate === null || entry.date <= toDate),
+  );
 }

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 
 import {
   deleteOccurrences,
   dismissOccurrences,
 } from '../../application/occurrenceThunks';
-import { selectDismissibleEntries } from '../../application/recentsSelectors';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { showToast } from '../../components/Toast';
 import { getTarget } from '../../domain/occurrences';
+import { canDismissEntry } from '../../domain/recents/entries';
+import { useTimeContext } from '../../hooks/useTimeContext';
 import { useUndoableDispatch } from '../../hooks/useUndoableDispatch';
 
 export function SelectionActions({ entries, onDone }) {
   const { t } = useTranslation();
-  const store = useStore();
+  const { nowMs } = useTimeContext();
   const dispatchUndoable = useUndoableDispatch();
 
   function runAction(createThunk, affectedEntries, messageKey) {
@@ -25,7 +25,7 @@ export function SelectionActions({ entries, onDone }) {
   }
 
   function dismissEntries() {
-    const dismissible = selectDismissibleEntries(store.getState(), entries);
+    const dismissible = entries.filter(entry => canDismissEntry(entry, nowMs));
     if (dismissible.length > 0) {
       runAction(dismissOccurrences, dismissible, 'recents.dismissed');
     } else {
