@@ -89,15 +89,11 @@ func (d *workerDeployment) submitFeedbackDuringSMTPOutage(message string) {
 	require.Eventually(d.t, func() bool { return d.smtp.RefusalCount.Load() > 0 }, waitTimeout, jobPollInterval)
 }
 
-// skipRedispatchDelay has the effect of the time that passes before a lost job is enqueued again.
-func (d *workerDeployment) skipRedispatchDelay() {
-	d.t.Helper()
-	require.NoError(d.t, d.db.Exec("UPDATE jobs SET dispatch_at = due_at").Error)
-}
-
+// waitForEmptyOutbox skips the minute that passes before a lost job is enqueued again.
 func (d *workerDeployment) waitForEmptyOutbox() {
 	d.t.Helper()
 	require.EventuallyWithT(d.t, func(t *assert.CollectT) {
+		require.NoError(t, d.db.Exec("UPDATE jobs SET dispatch_at = due_at").Error)
 		var jobCount int64
 		require.NoError(t, d.db.Table("jobs").Count(&jobCount).Error)
 		assert.Zero(t, jobCount)
@@ -160,7 +156,6 @@ func TestWorkerDeliversMailWhoseTaskWasLostByKilledRedis(t *testing.T) {
 	deployment.redis.kill()
 	deployment.redis.start()
 	deployment.smtp.IsUnavailable.Store(false)
-	deployment.skipRedispatchDelay()
 
 	assert.Equal(t, []string{"Hello\n"}, deployment.waitForMailBodies())
 }
@@ -176,7 +171,6 @@ func TestWorkerCompletesWorkThatWasAcceptedWhileRedisWasDown(t *testing.T) {
 	deployment.uploadBackups(11)
 	deployment.submitFeedback("During")
 	deployment.redis.start()
-	deployment.skipRedispatchDelay()
 
 	assert.Equal(t, []string{"Before\n", "During\n"}, deployment.waitForMailBodies())
 	assert.Len(t, deployment.s3.ListKeys(), 10)
