@@ -18,6 +18,7 @@ test('undoes a Done by restoring the automatic cloud backup', async ({
   await driver.openSettings();
   await driver.pressControl('cloudBackups.title');
   await page.getByRole('button', { name: /in history/ }).click();
+  await driver.pressControl('cloudBackups.restore.title');
   await driver.pressControl('backup.replace');
   await page.getByRole('dialog').getByRole('button').last().click();
 
@@ -28,7 +29,7 @@ test('sends feedback with sync off', async ({ page }) => {
   const driver = createSyncDriver(page);
   await openPreview(page, conditions);
   await driver.openSettings();
-  await driver.pressControl('settings.feedback');
+  await driver.pressControl('feedback.title');
   await page.getByRole('textbox', { name: 'Message' }).fill('会議 🔔');
   await page
     .getByRole('textbox', { name: 'Your email' })

@@ -57,6 +57,7 @@ it('restores a deleted reminder through the import preview', async () => {
   await openCloudBackups();
 
   await pressControl(FIRST_ROW);
+  await pressControl(/^Restore backup/);
   await pressControl('Replace');
   await pressControl('Replace all');
 
@@ -67,6 +68,7 @@ it('downloads again on Retry after a failed download', async () => {
   await openCloudBackups();
   failNextRequest('downloadBackup', 503, 'unavailable');
   await pressControl(FIRST_ROW);
+  await pressControl(/^Restore backup/);
 
   await pressControl('Retry');
 
@@ -76,7 +78,8 @@ it('downloads again on Retry after a failed download', async () => {
 it('shows the empty state after the only backup is deleted', async () => {
   await openCloudBackups();
 
-  await pressControl('Delete backup: Tue 9 Mar, 09:41');
+  await pressControl(FIRST_ROW);
+  await pressControl('Delete backup');
   await pressControl('Delete');
 
   expect(screen.getByText('No backups yet')).toBeOnTheScreen();

@@ -26,6 +26,11 @@ async function openBackups(driver, beforeOpening) {
   await driver.pressControl('cloudBackups.title');
 }
 
+async function openActions(driver, page) {
+  await openBackups(driver);
+  await page.getByRole('button', { name: /\d.* · / }).click();
+}
+
 function defineListingState(response) {
   return defineState((driver, page) =>
     openBackups(driver, () => stubResponse(page, '/backups', response)),
@@ -52,13 +57,14 @@ defineScreenshots('cloud-backups', {
     await changeDevice(page, { isConnected: false });
     await driver.pressControl('cloudBackups.backUpNow');
   }),
+  actions: defineState(openActions),
   delete: defineState(async (driver, page) => {
-    await openBackups(driver);
-    await driver.pressControl('common.delete');
+    await openActions(driver, page);
+    await driver.pressControl('cloudBackups.delete.action');
   }),
   restore: defineState(async (driver, page) => {
-    await openBackups(driver);
-    await page.getByRole('button', { name: /\d.* · / }).click();
+    await openActions(driver, page);
+    await driver.pressControl('cloudBackups.restore.title');
     await driver.waitForText('backup.mergeHint');
   }),
 });

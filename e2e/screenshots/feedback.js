@@ -9,7 +9,7 @@ const defineState = createStateDefiner(serveApi());
 
 async function openForm(driver, page, message = '', replyAddress = '') {
   await driver.openSettings();
-  await driver.pressControl('settings.feedback');
+  await driver.pressControl('feedback.title');
   await page.getByRole('textbox').first().fill(message);
   await page.getByRole('textbox').last().fill(replyAddress);
 }

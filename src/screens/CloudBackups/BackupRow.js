@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { deleteCloudBackup } from '../../application/sync/cloudBackupThunks';
-import { IconButton } from '../../components/IconButton';
+import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { RemoteDeletionDialog } from '../../components/RemoteDeletionDialog';
+import { RowGroup } from '../../components/RowGroup';
 import { convertUtcToWallTime } from '../../domain/zones';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme/tokens';
 
 function useBackupName({ createdAt }) {
   const { t } = useTranslation();
@@ -34,50 +33,56 @@ export function BackupRow({ backup, onDeleted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useBackupName(backup);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [overlay, setOverlay] = useState(null);
+  const closeOverlay = () => setOverlay(null);
   const counts = [
     t('cloudBackups.row.reminders', { count: backup.reminderCount }),
     t('cloudBackups.row.history', { count: backup.occurrenceCount }),
     t('cloudBackups.row.places', { count: backup.placeCount }),
-  ];
+  ].join(' · ');
+
+  function openPreview() {
+    closeOverlay();
+    navigation.navigate('RestoreBackup', { backupId, byteCount });
+  }
 
   return (
-    <View style={styles.container}>
+    <>
       <ListRow
         strong
         title={name}
-        subtitle={counts.join(' · ')}
-        chevron={false}
-        style={styles.row}
-        onPress={() =>
-          navigation.navigate('RestoreBackup', { backupId, name, byteCount })
-        }
+        subtitle={counts}
+        onPress={() => setOverlay('actions')}
       />
-      <IconButton
-        icon="trash-can-outline"
-        size={20}
-        color="onSurfaceVariant"
-        label={t('cloudBackups.delete.action', { name })}
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
-      {isConfirmingDeletion ? (
+      {overlay === 'actions' ? (
+        <BottomSheet title={name} subtitle={counts} onClose={closeOverlay}>
+          <RowGroup>
+            <ListRow
+              icon="backup-restore"
+              title={t('cloudBackups.restore.title')}
+              subtitle={t('cloudBackups.restore.hint')}
+              onPress={openPreview}
+            />
+            <ListRow
+              icon="trash-can-outline"
+              iconColor="error"
+              title={t('cloudBackups.delete.action')}
+              titleColor="error"
+              chevron={false}
+              onPress={() => setOverlay('deletion')}
+            />
+          </RowGroup>
+        </BottomSheet>
+      ) : null}
+      {overlay === 'deletion' ? (
         <RemoteDeletionDialog
           title={t('cloudBackups.delete.title')}
           message={t('cloudBackups.delete.message', { name })}
           deletionThunk={deleteCloudBackup(backupId)}
           onDeleted={onDeleted}
-          onClose={() => setIsConfirmingDeletion(false)}
+          onClose={closeOverlay}
         />
       ) : null}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-  },
-  row: { flex: 1, paddingRight: 0 },
-});

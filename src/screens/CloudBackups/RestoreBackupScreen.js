@@ -6,11 +6,11 @@ import { downloadCloudBackup } from '../../application/sync/cloudBackupThunks';
 import { BackupImport } from '../Import/BackupImport';
 
 export function RestoreBackupScreen({ route }) {
-  const { backupId, name, byteCount } = route.params;
+  const { backupId, byteCount } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const createFile = () => ({
-    name,
+    name: t('cloudBackups.restore.fileName'),
     byteCount,
     readText: () => dispatch(downloadCloudBackup(backupId)),
   });
