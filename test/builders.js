@@ -7,7 +7,7 @@ const CREATED_AT = '2027-03-09T08:00:00.000Z';
 /** A valid UUID for `index`. Consecutive indexes fall in different shards. */
 export function buildId(index) {
   const digits = index.toString(16).padStart(12, '0');
-  return `${digits.slice(-2)}000000-0000-4000-8000-${digits}`;
+  return `00000000-0000-4000-8000-${digits}`;
 }
 
 export function buildRecurrence(fields) {

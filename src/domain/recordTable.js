@@ -1,6 +1,6 @@
 /**
  * An immutable collection of records, `{ [shardKey]: { [id]: record } }`.
- * The shard key is the first two digits of the id. An update copies only the
+ * The shard key is the last two digits of the id. An update copies only the
  * shards that it touches, so storage and caches detect changes by identity.
  */
 
@@ -10,8 +10,9 @@ export const SHARD_KEYS = Array.from({ length: 256 }, (_, index) =>
   index.toString(16).padStart(2, '0'),
 );
 
+// Time-ordered UUIDs from an imported file all share their first digits.
 function getShardKey(id) {
-  return id.slice(0, 2);
+  return id.slice(-2);
 }
 
 function copyShards(table, ids) {
