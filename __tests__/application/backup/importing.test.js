@@ -22,7 +22,7 @@ import {
   buildReminder,
   buildTarget,
 } from '../../../test/builders';
-import { launchPhone } from '../../../test/phone';
+import { launchPhone, launchPhoneWithReminder } from '../../../test/phone';
 
 const REMINDER = buildReminder();
 const EARLIER = '2027-03-09T07:00:00.000Z';
@@ -253,4 +253,30 @@ it('counts each outcome in the preview', async () => {
     },
     replaceDeletionCount: 2,
   });
+});
+
+it('keeps a one-off pending that came due between export and Replace', async () => {
+  const phone = await launchPhoneWithReminder({ recurrence: null });
+  const text = await exportText(phone);
+  await phone.advanceTo('2027-03-10T07:05Z');
+
+  await replaceWithText(phone, text);
+
+  expect(phone.listHistory()).toEqual(['2027-03-10 pending']);
+});
+
+it('keeps a synced field of a newer release through Merge', async () => {
+  const phone = await launchPhone({
+    records: { reminders: [buildReminder({ priority: 'high' })] },
+  });
+  const newerReminder = buildReminder({
+    title: 'Iron',
+    updatedAt: '2027-03-09T08:30:00.000Z',
+  });
+
+  await mergeText(phone, buildBackupText({ reminders: [newerReminder] }));
+
+  expect(phone.select(selectReminders)).toMatchObject([
+    { title: 'Iron', priority: 'high' },
+  ]);
 });

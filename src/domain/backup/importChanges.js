@@ -10,6 +10,7 @@ import {
   RECORD_KINDS,
 } from '../records';
 import { getRecord, listRecords } from '../recordTable';
+import { yieldsOccurrence } from '../reminderSchedule';
 import { normalizeBackup } from './normalization';
 
 function isNewer(imported, local) {
@@ -25,9 +26,11 @@ function listAbsentRecords(localRecords, importedRecords) {
 export function planMerge(records, backup, context) {
   const imported = normalizeBackup(records, backup, context);
   return mapRecordKinds(kind =>
-    imported[kind].filter(record =>
-      isNewer(record, getRecord(records[kind], record.id)),
-    ),
+    imported[kind].flatMap(record => {
+      const local = getRecord(records[kind], record.id);
+      // `local` may have synced fields from a newer release.
+      return isNewer(record, local) ? [{ ...local, ...record }] : [];
+    }),
   );
 }
 
@@ -36,10 +39,13 @@ function getRemovalFields(records, kind, record, context) {
   if (kind !== 'occurrences') {
     return record.deleted ? null : { deleted: true };
   }
-  // A tombstone would keep a future occurrence from being generated. `title` is
+  const { dueMs, reminder, title } = describeRecord(records, record, context);
+  const isAwaited =
+    yieldsOccurrence(reminder, record.id, record.wallDate) &&
+    reminder.nextWallDate === record.wallDate;
+  // A tombstone would keep these occurrences from being generated. `title` is
   // empty only for a synced tombstone whose reminder is deleted too.
-  const { dueMs, title } = describeRecord(records, record, context);
-  if (dueMs > context.nowMs && title !== '') {
+  if ((isAwaited || dueMs > context.nowMs) && title !== '') {
     return { ...UPCOMING_FIELDS, titleSnapshot: title };
   }
   return record.deleted ? null : { deleted: true, snoozedUntil: null };

@@ -33,7 +33,11 @@ export function ReplaceDialog({ summary, onConfirm, onCancel }) {
       ) : null}
       {isSyncEnabled ? (
         <Banner icon="cloud-sync-outline" message={t('backup.confirm.sync')} />
-      ) : null}
+      ) : (
+        <Text variant="caption" color="onSurfaceVariant">
+          {t('backup.confirm.laterSync')}
+        </Text>
+      )}
     </ConfirmDialog>
   );
 }
