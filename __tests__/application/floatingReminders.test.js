@@ -84,6 +84,62 @@ it('keeps an alert that the system postponed during westward travel', async () =
   expect(phone.listAlertTimes()[0]).toBe('2027-03-10T13:00Z');
 });
 
+it('keeps an alert after westward travel with an exhausted alert window', async () => {
+  const phone = await launchPhoneWithReminder({
+    floating: true,
+    earlyOffsetsMin: [5, 10, 15, 30, 60],
+  });
+  phone.terminate();
+  await phone.travelTo('America/New_York');
+  await phone.advanceTo('2027-03-22T06:00-04:00');
+
+  await phone.launch();
+
+  expect(phone.listAlertTimes()).toContain('2027-03-22T12:00Z');
+});
+
+it('makes a date pending that had passed where the reminder was saved', async () => {
+  const phone = await launchPhoneWithReminder(
+    { floating: true, wallDate: '2027-03-20', wallTime: '12:00' },
+    { zone: 'Asia/Tokyo', now: '2027-03-20T15:00+09:00' },
+  );
+  await phone.advanceTo('2027-03-20T09:00-07:00');
+  await phone.travelTo('America/Los_Angeles');
+
+  await phone.advanceTo('2027-03-20T12:00-07:00');
+
+  expect(phone.listHistory()).toEqual(['2027-03-20 pending']);
+});
+
+describe('an occurrence deleted on another device before it is due here', () => {
+  let phone;
+
+  beforeEach(async () => {
+    const reminder = buildReminder({ floating: true, tz: 'Asia/Tokyo' });
+    const now = '2027-03-10T00:00:00.000Z';
+    const tombstone = buildOccurrence(reminder, '2027-03-10', {
+      deleted: true,
+      titleSnapshot: '',
+      updatedAt: now,
+    });
+    phone = await launchPhone({
+      now,
+      records: { reminders: [reminder], occurrences: [tombstone] },
+    });
+    await phone.advanceTo('2027-03-10T07:00Z');
+  });
+
+  it('keeps its notification displayed', () => {
+    expect(phone.services.notifier.getDisplayed()).toHaveLength(1);
+  });
+
+  it('can be snoozed', async () => {
+    await phone.services.notifier.press('snooze');
+
+    expect(phone.listAlertTimes()[0]).toBe('2027-03-10T07:10Z');
+  });
+});
+
 describe('an occurrence that came due only on another device', () => {
   function launchWithSyncedOccurrence({ zone, otherZone, status }) {
     const reminder = buildReminder({

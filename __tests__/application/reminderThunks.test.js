@@ -64,6 +64,16 @@ describe('saveReminder', () => {
     expect(phone.listHistory()).toEqual(['2027-03-10 dismissed']);
   });
 
+  it('removes the displayed notification of a rescheduled one-off', async () => {
+    const phone = await launchWithSnoozedOccurrence({ recurrence: null });
+
+    await phone.dispatch(
+      saveReminder(buildDraft({ recurrence: null, wallTime: '08:30' })),
+    );
+
+    expect(phone.services.notifier.getDisplayed()).toEqual([]);
+  });
+
   it('keeps the snooze when only the notes change', async () => {
     const phone = await launchWithSnoozedOccurrence({ recurrence: null });
 

@@ -25,7 +25,7 @@ it('generates a pending occurrence that any user action beats', () => {
 
   expect(reconcile(records, atDueTime).occurrences).toEqual([
     {
-      id: 'd06caf98-0355-5313-b70a-0b914b09127a',
+      id: 'bf6c6be1-c370-5ca9-96dc-9f749fd28453',
       reminderId: reminder.id,
       titleSnapshot: 'Vitamins',
       dueUtc: '2027-03-10T07:00:00.000Z',
@@ -140,5 +140,30 @@ describe('a stored upcoming occurrence', () => {
 
   it('stays while its reminder is absent', () => {
     expect(reconcileWith([], atDueTime)).toEqual([]);
+  });
+});
+
+describe('the tombstone of an upcoming occurrence', () => {
+  const tombstone = buildOccurrence(reminder, '2027-03-10', {
+    status: 'upcoming',
+    deleted: true,
+  });
+
+  function reconcileResumedAt(updatedAt) {
+    const reminders = [
+      buildReminder({ updatedAt, nextWallDate: '2027-03-11' }),
+    ];
+    const records = buildRecords({ reminders, occurrences: [tombstone] });
+    return reconcile(records, buildContext('2027-03-10T12:00Z')).occurrences;
+  }
+
+  it('becomes pending when its reminder was active at the due time', () => {
+    expect(reconcileResumedAt('2027-03-10T06:00:00.000Z')).toMatchObject([
+      { status: 'pending', deleted: false },
+    ]);
+  });
+
+  it('stays when its reminder was resumed after the due time', () => {
+    expect(reconcileResumedAt('2027-03-10T08:00:00.000Z')).toEqual([]);
   });
 });

@@ -24,6 +24,7 @@ it.each([
   ['notes', 'a\0b'],
   ['tz', 'Mars/Olympus'],
   ['wallDate', '2027-02-29'],
+  ['wallDate', '9999-12-31'],
   ['wallTime', '24:00'],
   ['earlyOffsetsMin', [4]],
   ['earlyOffsetsMin', [5, 5]],

@@ -1,4 +1,4 @@
-import { listOverdueReminderIds } from '../domain/notificationRules';
+import { listUndeliveredReminderIds } from '../domain/notificationRules';
 import { findFloatingDueUpdates, reconcile } from '../domain/reconciliation';
 import { applyChanges } from '../domain/records';
 import { removeRecords } from '../domain/recordTable';
@@ -42,8 +42,12 @@ function changeDeviceZone(deviceZone) {
     }
     if (triggers) {
       const records = selectRecords(getState());
-      const overdueIds = listOverdueReminderIds(triggers, clock.getNowMs());
-      const reminders = removeRecords(records.reminders, overdueIds);
+      const undeliveredIds = listUndeliveredReminderIds(
+        records,
+        triggers,
+        clock.getNowMs(),
+      );
+      const reminders = removeRecords(records.reminders, undeliveredIds);
       dispatch(applyReconciliation({ ...records, reminders }));
     }
     dispatch(deviceZoneChanged(deviceZone));

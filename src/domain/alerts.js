@@ -48,9 +48,6 @@ function listDueAndEarlyAlerts(occurrence) {
 
 /** Every alert of `occurrence`, past and future. */
 export function listOccurrenceAlerts(occurrence) {
-  if (!canAlert(occurrence)) {
-    return [];
-  }
   const alerts = listDueAndEarlyAlerts(occurrence);
   return occurrence.record?.snoozedUntil
     ? [...alerts, createSnoozeAlert(occurrence)]

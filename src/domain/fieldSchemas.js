@@ -18,6 +18,10 @@ export const EARLY_OFFSET_CHOICES_MIN = [
 export const SNOOZE_CHOICES_MIN = [5, 10, 30, 60];
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
 
+// In every zone, a time on these dates has a four-digit year in UTC.
+const MIN_DATE = '0001-01-01';
+const MAX_DATE = '9999-12-30';
+
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const INSTANT_PATTERN =
@@ -55,7 +59,9 @@ export function createTextSchema(limit) {
 export const idSchema = Joi.string().lowercase().pattern(UUID_PATTERN);
 
 export const dateSchema = Joi.string().custom((date, helpers) =>
-  isValidDate(date) ? date : helpers.error('any.invalid'),
+  isValidDate(date) && date >= MIN_DATE && date <= MAX_DATE
+    ? date
+    : helpers.error('any.invalid'),
 );
 
 export const timeSchema = Joi.string().pattern(TIME_PATTERN);

@@ -4,15 +4,28 @@
  */
 import { canAlert, listOccurrenceAlerts } from './alerts';
 import { DAY_MS } from './calendar';
-import { findOccurrence } from './occurrences';
+import { findOccurrence, isDeleted } from './occurrences';
+import { listActiveReminders, yieldsOccurrence } from './reminderSchedule';
 
 // Android discards a trigger that is overdue by more than this.
 const MAX_DELIVERY_DELAY_MS = DAY_MS;
 
+function needsAttention(occurrence) {
+  if (!canAlert(occurrence) || isDeleted(occurrence)) {
+    return false;
+  }
+  const { id, reminder, wallDate } = occurrence;
+  const isRescheduledOneOff =
+    !reminder.recurrence &&
+    occurrence.status !== 'pending' &&
+    !yieldsOccurrence(reminder, id, wallDate);
+  return !isRescheduledOneOff || Boolean(occurrence.record.snoozedUntil);
+}
+
 function findElapsedAlert(records, trigger, context) {
   const occurrence =
     trigger.target && findOccurrence(records, trigger.target, context);
-  if (occurrence?.record?.deleted) {
+  if (!needsAttention(occurrence)) {
     return undefined;
   }
   return listOccurrenceAlerts(occurrence).find(
@@ -52,16 +65,24 @@ export function listObsoleteDisplayedIds(records, notifications, context) {
       if (!target) {
         return kind === 'refill';
       }
-      const occurrence = findOccurrence(records, target, context);
-      return !canAlert(occurrence) || occurrence.record?.deleted;
+      return !needsAttention(findOccurrence(records, target, context));
     })
     .map(notification => notification.id);
 }
 
-/** The ids of reminders whose due trigger is past its time and undelivered. */
-export function listOverdueReminderIds(triggers, nowMs) {
-  return triggers
-    .filter(trigger => trigger.kind === 'due' && trigger.fireAtMs <= nowMs)
+/**
+ * The ids of reminders that `triggers` do not show to have rung: a due trigger
+ * is overdue, or the alert window ran out before a series ended.
+ */
+export function listUndeliveredReminderIds(records, triggers, nowMs) {
+  const dueTriggers = triggers.filter(trigger => trigger.kind === 'due');
+  if (dueTriggers.length === 0) {
+    return listActiveReminders(records.reminders)
+      .filter(reminder => reminder.recurrence)
+      .map(reminder => reminder.id);
+  }
+  return dueTriggers
+    .filter(trigger => trigger.fireAtMs <= nowMs)
     .map(trigger => trigger.target.reminderId);
 }
 

@@ -6,18 +6,26 @@ import {
   findNextOccurrence,
   findOccurrence,
   getLiveReminder,
+  isDeleted,
   isResolved,
 } from './occurrences';
 import { applyUserEdit, formatInstant } from './records';
 
+/** The record of `occurrence`, created or revived if it has no live one. */
+function getEditableRecord({ record, reminder, wallDate }, deviceZone) {
+  if (!record) {
+    return createOccurrenceRecord(reminder, wallDate, deviceZone);
+  }
+  // The server empties the text of a tombstone.
+  return record.deleted && reminder
+    ? { ...record, titleSnapshot: reminder.title, deleted: false }
+    : record;
+}
+
 function editOccurrences(occurrences, fields, { nowMs, deviceZone }) {
   return {
-    occurrences: occurrences.map(({ record, reminder, wallDate }) =>
-      applyUserEdit(
-        record ?? createOccurrenceRecord(reminder, wallDate, deviceZone),
-        fields,
-        nowMs,
-      ),
+    occurrences: occurrences.map(occurrence =>
+      applyUserEdit(getEditableRecord(occurrence, deviceZone), fields, nowMs),
     ),
   };
 }
@@ -31,7 +39,7 @@ function resolveOccurrences(occurrences, status, context) {
 function listLiveOccurrences(records, targets, context) {
   return targets
     .map(target => findOccurrence(records, target, context))
-    .filter(occurrence => occurrence && !occurrence.record?.deleted);
+    .filter(occurrence => occurrence && !isDeleted(occurrence));
 }
 
 function listUnresolvedOccurrences(records, targets, context) {
@@ -68,12 +76,9 @@ export function planSnooze(records, { target, snoozeMin }, context) {
 /** Resets a future occurrence that is skipped or done, so that it alerts. */
 export function planRestore(records, target, context) {
   const occurrence = findOccurrence(records, target, context);
-  if (!occurrence || !canRestore(occurrence, context)) {
-    return {};
-  }
-  // The server empties the text of a tombstone.
-  const fields = { ...UPCOMING_FIELDS, titleSnapshot: occurrence.title };
-  return editOccurrences([occurrence], fields, context);
+  return occurrence && canRestore(occurrence, context)
+    ? editOccurrences([occurrence], UPCOMING_FIELDS, context)
+    : {};
 }
 
 export function planOccurrenceDeletion(records, targets, context) {

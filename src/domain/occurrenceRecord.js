@@ -32,8 +32,9 @@ export function createOccurrenceRecord(reminder, wallDate, deviceZone) {
   };
 }
 
+/** Includes the tombstones of occurrences that never came due. */
 export const listUpcomingRecords = createRecordFilter(
-  record => !record.deleted && record.status === 'upcoming',
+  record => record.status === 'upcoming',
 );
 
 export const listPendingRecords = createRecordFilter(

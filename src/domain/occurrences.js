@@ -69,9 +69,9 @@ function getPresentedStatus(record, reminder, isFuture) {
   if (!reminder) {
     return record.status === 'pending' ? 'dismissed' : record.status;
   }
-  const isDueOnlyElsewhere =
-    record.floating && isFuture && record.resolvedAt === null;
-  return isDueOnlyElsewhere ? 'upcoming' : record.status;
+  // It came due on a device further east, or while a clock was ahead.
+  const isPremature = isFuture && record.resolvedAt === null;
+  return isPremature ? 'upcoming' : record.status;
 }
 
 /** The reminder with `reminderId`, or undefined when deleted or absent. */
@@ -130,6 +130,18 @@ export function getTarget({ id, reminderId, wallDate }) {
 /** Whether the user chose Done, Dismiss or Skip for `occurrence`. */
 export function isResolved(occurrence) {
   return Boolean(occurrence.record?.resolvedAt);
+}
+
+/**
+ * Whether `occurrence` is deleted. Deleting an unresolved one ahead of its due
+ * time only removes it from the history: it still alerts and takes actions.
+ */
+export function isDeleted(occurrence) {
+  const { record, dueMs } = occurrence;
+  return (
+    Boolean(record?.deleted) &&
+    (isResolved(occurrence) || Date.parse(record.updatedAt) >= dueMs)
+  );
 }
 
 /** Whether `occurrence` is resolved ahead of time and could still alert. */

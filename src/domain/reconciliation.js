@@ -45,17 +45,54 @@ function generateOccurrences(records, reminder, dueDates, { deviceZone }) {
     .filter(record => !getRecord(records.occurrences, record.id));
 }
 
-function markRecordDue(record, reminder, { deviceZone }) {
+/**
+ * Alerts count from now, so a floating reminder also rings for a date before
+ * `nextWallDate` that is still ahead in this zone. This returns that date.
+ */
+function findRewoundWallDate(reminder, context) {
+  if (!reminder.floating) {
+    return null;
+  }
+  // The last edit bounds the backlog that a clock set backwards could create.
+  const nowMs = Math.max(context.nowMs, Date.parse(reminder.updatedAt));
+  const wallDate = findNextWallDate(reminder, { ...context, nowMs });
+  const { nextWallDate } = reminder;
+  return nextWallDate === null || wallDate < nextWallDate ? wallDate : null;
+}
+
+/** The next version of an upcoming `record` whose time has passed, or null. */
+function settleUpcomingRecord(record, reminder, { deviceZone }) {
   if (!yieldsOccurrence(reminder, record.id, record.wallDate)) {
-    return applyAutomaticEdit(record, { deleted: true, snoozedUntil: null });
+    return record.deleted
+      ? null
+      : applyAutomaticEdit(record, { deleted: true, snoozedUntil: null });
   }
   const { titleSnapshot, dueUtc, tz } = createOccurrenceRecord(
     reminder,
     record.wallDate,
     deviceZone,
   );
+  // A tombstone stands if the reminder changed after the due time. Otherwise it
+  // comes from a device that had an outdated reminder.
+  if (record.deleted && reminder.updatedAt >= dueUtc) {
+    return null;
+  }
   const status = getDueStatus(reminder);
-  return applyAutomaticEdit(record, { status, titleSnapshot, dueUtc, tz });
+  const fields = { status, titleSnapshot, dueUtc, tz, deleted: false };
+  return applyAutomaticEdit(record, fields);
+}
+
+function settleUpcomingRecords(records, context) {
+  return listUpcomingRecords(records.occurrences)
+    .filter(
+      record => describeRecord(records, record, context).dueMs <= context.nowMs,
+    )
+    .map(record => {
+      // An absent reminder may still arrive through sync.
+      const reminder = getRecord(records.reminders, record.reminderId);
+      return reminder && settleUpcomingRecord(record, reminder, context);
+    })
+    .filter(Boolean);
 }
 
 /**
@@ -76,18 +113,18 @@ export function reconcile(records, context) {
       );
       const nextWallDate = findNextWallDate(reminder, context);
       advancedReminders.push({ ...reminder, nextWallDate });
+    } else {
+      const nextWallDate = findRewoundWallDate(reminder, context);
+      if (nextWallDate) {
+        advancedReminders.push({ ...reminder, nextWallDate });
+      }
     }
   }
 
-  const occurrences = generatedRecords.flat();
-  for (const record of listUpcomingRecords(records.occurrences)) {
-    // An absent reminder may still arrive through sync.
-    const reminder = getRecord(records.reminders, record.reminderId);
-    const { dueMs } = describeRecord(records, record, context);
-    if (reminder && dueMs <= context.nowMs) {
-      occurrences.push(markRecordDue(record, reminder, context));
-    }
-  }
+  const occurrences = [
+    ...generatedRecords.flat(),
+    ...settleUpcomingRecords(records, context),
+  ];
   return { occurrences, advancedReminders };
 }
 

@@ -5,6 +5,7 @@ import {
   getLiveReminder,
   isResolved,
   listNextOccurrences,
+  isDeleted,
 } from './occurrences';
 import { getLivePlace } from './placeChanges';
 import { listOffsetChanges } from './reminderOffsetChange';
@@ -14,7 +15,7 @@ const NEXT_OCCURRENCE_COUNT = 5;
 
 function findLiveOccurrence(records, target, context) {
   const occurrence = findOccurrence(records, target, context);
-  return occurrence?.record?.deleted ? null : occurrence;
+  return occurrence && isDeleted(occurrence) ? null : occurrence;
 }
 
 function getNominalTime(reminder, context) {
