@@ -1,6 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { BottomSheet } from '../../src/components/BottomSheet';
@@ -76,6 +81,14 @@ describe('TextField', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a title');
   });
+
+  it('sends its error to VoiceOver, which has no live regions', async () => {
+    await renderThemed(<TextField label="Name" error="Enter a name" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter a name',
+    );
+  });
 });
 
 describe('SearchField', () => {
@@ -110,6 +123,16 @@ describe('ConfirmDialog', () => {
 
     expect(results).toEqual([expected]);
   });
+
+  it('limits the width of its background in a wide iOS window', async () => {
+    await renderThemed(
+      <ConfirmDialog title="Delete it?" confirmLabel="Delete" />,
+    );
+
+    expect(screen.getByTestId('modal-surface-outer-layer')).toHaveStyle({
+      width: 400,
+    });
+  });
 });
 
 describe('showToast', () => {
@@ -124,6 +147,18 @@ describe('showToast', () => {
 
     expect(onAction).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Deleted')).toBeNull();
+  });
+
+  it("appears above Android's keyboard", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await renderThemed(<ToastHost />);
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce({ height: 300 });
+
+    await act(() => showToast({ message: 'Deleted' }));
+    platform.restore();
+
+    expect(screen.getByTestId('toast')).toHaveStyle({ marginBottom: 300 });
   });
 });
 

@@ -5,7 +5,6 @@ import Sheet, {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
@@ -13,6 +12,7 @@ import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 function Backdrop({ style, ...backdropProps }) {
   const styles = useStyles();
@@ -51,7 +51,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
   }, []);
 
   return (
-    <Portal>
+    <Overlay>
       <View
         role="dialog"
         aria-modal
@@ -96,7 +96,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
           </BottomSheetScrollView>
         </Sheet>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 
 import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+const MAX_WIDTH = 400;
+const PADDING = 20;
 
 /**
  * Mount it only while it is open. `onClose` runs for the backdrop and Android's
@@ -18,51 +18,49 @@ import { Text } from './Text';
 export function Dialog({ title, message, actions, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const keyboardHeight = useKeyboardHeight();
+  // On iOS, Paper applies `maxWidth` to the content but not to its background.
+  const width = Math.min(useWindowDimensions().width - 2 * PADDING, MAX_WIDTH);
 
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={styles.viewport}>
-          <Modal
-            visible
-            overlayAccessibilityLabel={t('common.close')}
-            style={styles.wrapper}
-            contentContainerStyle={styles.surface}
-            onDismiss={onClose}
-          >
-            <View role="dialog" aria-label={title} style={styles.dialog}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                <Text variant="heading" role="heading">
-                  {title}
+    <Overlay>
+      <View style={[styles.viewport, { marginBottom: keyboardHeight }]}>
+        <Modal
+          visible
+          overlayAccessibilityLabel={t('common.close')}
+          style={styles.wrapper}
+          contentContainerStyle={[styles.surface, { width }]}
+          onDismiss={onClose}
+        >
+          <View role="dialog" aria-label={title} style={styles.dialog}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              {message ? (
+                <Text variant="paragraph" color="onSurfaceVariant">
+                  {message}
                 </Text>
-                {message ? (
-                  <Text variant="paragraph" color="onSurfaceVariant">
-                    {message}
-                  </Text>
-                ) : null}
-                {children}
-              </ScrollView>
-              {actions ? <View style={styles.actions}>{actions}</View> : null}
-            </View>
-          </Modal>
-        </View>
-      </KeyboardAvoidingView>
-    </Portal>
+              ) : null}
+              {children}
+            </ScrollView>
+            {actions ? <View style={styles.actions}>{actions}</View> : null}
+          </View>
+        </Modal>
+      </View>
+    </Overlay>
   );
 }
-
-const PADDING = 20;
 
 const useStyles = createStyles(({ colors }) => ({
   viewport: { flex: 1 },
   wrapper: { alignItems: 'center', padding: PADDING },
   surface: {
-    width: '100%',
-    maxWidth: 400,
+    maxWidth: '100%',
     maxHeight: '100%',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens';
@@ -8,6 +9,13 @@ import { Touchable } from './Touchable';
 
 /** A validation message, for the line below its control. Renders nothing without one. */
 export function FieldError({ message }) {
+  useEffect(() => {
+    // iOS ignores `aria-live`.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return message ? (
     <Text variant="captionMedium" color="error" role="alert" aria-live="polite">
       {message}

@@ -7,7 +7,8 @@ import { Touchable } from './Touchable';
 
 /**
  * A row of a RowGroup. With `onPress` it is one control, which a screen reader
- * announces as `label` (by default the title, subtitle and value).
+ * announces as `label` (by default the title, subtitle and value). With
+ * `isInsideControl`, the enclosing control announces it instead.
  */
 export function ListRow({
   icon,
@@ -23,16 +24,18 @@ export function ListRow({
   trailing,
   onPress,
   chevron = Boolean(onPress),
+  isInsideControl = false,
   label = [title, subtitle, value].filter(Boolean).join(', '),
   style,
   ...touchableProps
 }) {
+  const isTextAnnounced = !onPress && !isInsideControl;
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={iconColor} /> : leading}
       <View
-        accessible={!onPress}
-        aria-label={onPress ? undefined : label}
+        accessible={isTextAnnounced}
+        aria-label={isTextAnnounced ? label : undefined}
         style={styles.texts}
       >
         <View style={styles.titles}>

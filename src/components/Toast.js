@@ -1,5 +1,5 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -8,6 +8,7 @@ import { radii, spacing } from '../theme/tokens';
 import { FlexibleText } from './FlexibleText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -51,6 +52,9 @@ export function showToast({ message, actionLabel, onAction, tone }) {
 
 function ToastMessage({ message, actionLabel, onAction, tone }) {
   const styles = useStyles();
+  const keyboardHeight = useKeyboardHeight();
+  // The library avoids the keyboard only on iOS.
+  const marginBottom = Platform.OS === 'android' ? keyboardHeight : 0;
   useEffect(() => () => setToastHeight(0), []);
 
   function handleAction() {
@@ -60,7 +64,8 @@ function ToastMessage({ message, actionLabel, onAction, tone }) {
 
   return (
     <View
-      style={styles.toast}
+      testID="toast"
+      style={[styles.toast, { marginBottom }]}
       onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
     >
       {TONE_ICONS[tone] ? <Icon name={TONE_ICONS[tone]} color={tone} /> : null}

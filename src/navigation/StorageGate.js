@@ -13,6 +13,7 @@ import {
 import { retryWrite } from '../application/storage/storageThunks';
 import { Banner } from '../components/Banner';
 import { LoadingState } from '../components/LoadingState';
+import { OverlayBackground } from '../components/Overlay';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
@@ -40,9 +41,11 @@ export function StorageGate({ children }) {
       <SafeAreaInsetsContext
         value={hasWriteFailed ? { ...insets, top: spacing.sm } : insets}
       >
-        {readStatus === 'loading' ? <LoadingState /> : null}
-        {readStatus === 'failed' ? <RecoveryScreen /> : null}
-        {readStatus === 'ready' ? children : null}
+        <OverlayBackground>
+          {readStatus === 'loading' ? <LoadingState /> : null}
+          {readStatus === 'failed' ? <RecoveryScreen /> : null}
+          {readStatus === 'ready' ? children : null}
+        </OverlayBackground>
       </SafeAreaInsetsContext>
     </View>
   );

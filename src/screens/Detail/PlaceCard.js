@@ -24,6 +24,7 @@ export function PlaceCard({ place, onPress }) {
       <ListRow
         strong
         chevron
+        isInsideControl
         icon="map-marker-outline"
         title={name}
         subtitle={address}
