@@ -8,6 +8,15 @@ import { convertUtcToWallTime, getOffsetMinutes } from './zones';
 
 const MIN_LEAD_MS = 10 * MINUTE_MS;
 const OTHER_DAY_TIME = '09:00';
+/** The fields of a group are meaningful only together. */
+const FIELD_GROUPS = [
+  ['title'],
+  ['notes'],
+  ['tz', 'floating', 'wallDate', 'wallTime', 'recurrence'],
+  ['earlyOffsetsMin'],
+  ['placeId'],
+  ['autoDismiss'],
+];
 
 /** The first whole hour that leaves the user time to fill in the form. */
 function findNextWholeHour({ nowMs, deviceZone }) {
@@ -64,4 +73,23 @@ export function getFormValues(reminder) {
     newPlace: null,
     autoDismiss: reminder.autoDismiss,
   };
+}
+
+/**
+ * The fields that a form with `values` takes over when its stored reminder
+ * changes from `previous` to `current`: each changed group that the user has
+ * not edited.
+ */
+export function listFieldsToRefresh(values, previous, current) {
+  function differsFromPrevious(fields, group) {
+    return group.some(
+      name => JSON.stringify(fields[name]) !== JSON.stringify(previous[name]),
+    );
+  }
+
+  return FIELD_GROUPS.filter(
+    group =>
+      differsFromPrevious(current, group) &&
+      !differsFromPrevious(values, group),
+  ).flat();
 }

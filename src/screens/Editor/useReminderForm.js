@@ -1,5 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
@@ -7,10 +7,29 @@ import { v4 as createUuid } from 'uuid';
 import { selectReminder } from '../../application/selectors';
 import { selectSettings } from '../../application/settingsSlice';
 import { reminderFormSchema } from '../../domain/formSchemas';
-import { createFormValues, getFormValues } from '../../domain/reminderForm';
+import {
+  createFormValues,
+  getFormValues,
+  listFieldsToRefresh,
+} from '../../domain/reminderForm';
 import { useTimeContext } from '../../hooks/useTimeContext';
 
 const resolver = joiResolver(reminderFormSchema);
+
+/** Shows synced changes in the open form, so that Save does not revert them. */
+function useStoredChanges({ getValues, setValue }, savedReminder) {
+  const previousRef = useRef(savedReminder);
+
+  useEffect(() => {
+    const previous = previousRef.current;
+    if (!previous || !savedReminder) {
+      return;
+    }
+    previousRef.current = savedReminder;
+    const names = listFieldsToRefresh(getValues(), previous, savedReminder);
+    names.forEach(name => setValue(name, savedReminder[name]));
+  }, [getValues, savedReminder, setValue]);
+}
 
 export function useReminderForm(reminderId, prefill) {
   const timeContext = useTimeContext();
@@ -30,10 +49,12 @@ export function useReminderForm(reminderId, prefill) {
         ),
   );
 
-  return useForm({
+  const form = useForm({
     defaultValues,
     resolver,
     context: { ...timeContext, savedReminder },
     mode: 'onChange',
   });
+  useStoredChanges(form, savedReminder);
+  return form;
 }
