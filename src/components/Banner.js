@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, tones } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { FlexibleText } from './FlexibleText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Text } from './Text';
 import { TextButton } from './TextButton';
+
+/** Fits the icon and a long German word at a font scale of 1. */
+const MIN_MESSAGE_WIDTH = 140;
 
 const TONE_ICONS = {
   neutral: 'information-outline',
@@ -29,22 +32,30 @@ export function Banner({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = tones[tone];
 
   return (
     <View
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
-      <Icon name={icon} color={foreground} />
       <View style={styles.content}>
-        <FlexibleText
-          variant="captionMedium"
-          color={foreground}
-          role={tone === 'error' ? 'alert' : undefined}
-          style={styles.message}
+        <View
+          style={[
+            styles.messageRow,
+            { flexBasis: MIN_MESSAGE_WIDTH * fontScale },
+          ]}
         >
-          {message}
-        </FlexibleText>
+          <Icon name={icon} color={foreground} />
+          <Text
+            variant="captionMedium"
+            color={foreground}
+            role={tone === 'error' ? 'alert' : undefined}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+        </View>
         {actionLabel ? (
           <TextButton
             label={actionLabel}
@@ -85,7 +96,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
+  messageRow: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '100%',
+  },
   message: {
+    flex: 1,
     paddingVertical: 10,
     paddingRight: spacing.sm,
   },
