@@ -51,7 +51,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
   }, []);
 
   return (
-    <Overlay>
+    <Overlay onClose={onClose}>
       <View
         role="dialog"
         aria-modal

@@ -23,7 +23,7 @@ export function Dialog({ title, message, actions, onClose, children }) {
   const width = Math.min(useWindowDimensions().width - 2 * PADDING, MAX_WIDTH);
 
   return (
-    <Overlay>
+    <Overlay onClose={onClose}>
       <View style={[styles.viewport, { marginBottom: keyboardHeight }]}>
         <Modal
           visible

@@ -1,39 +1,54 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-// The default applies to an overlay inside another, which is already counted.
-const SetOverlayCountContext = createContext(() => {});
+const OverlaysContext = createContext([]);
+// The default applies to an overlay inside another, which closes with its parent.
+const SetOverlaysContext = createContext(() => {});
 
 /**
- * Hides `children` from TalkBack while one of them shows an Overlay.
- * `aria-modal` has that effect only on iOS.
+ * Tracks the overlays that `children` open, and hides `children` from TalkBack
+ * behind them. `aria-modal` has that effect only on iOS.
  */
 export function OverlayBackground({ children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlays, setOverlays] = useState([]);
 
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
+    <SetOverlaysContext value={setOverlays}>
       <View
-        aria-hidden={Platform.OS === 'android' && overlayCount > 0}
+        aria-hidden={Platform.OS === 'android' && overlays.length > 0}
         // Otherwise each change of `aria-hidden` would reparent the native screens.
         collapsable={false}
         style={styles.background}
       >
-        {children}
+        <OverlaysContext value={overlays}>{children}</OverlaysContext>
       </View>
-    </SetOverlayCountContext>
+    </SetOverlaysContext>
   );
 }
 
+/** The open dialogs and sheets, as `{ close }`. */
+export function useOverlays() {
+  return useContext(OverlaysContext);
+}
+
 /** A portal for a modal dialog or sheet. */
-export function Overlay({ children }) {
-  const setOverlayCount = useContext(SetOverlayCountContext);
+export function Overlay({ onClose, children }) {
+  const setOverlays = useContext(SetOverlaysContext);
+  const handleClose = useEffectEvent(onClose);
 
   useEffect(() => {
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [setOverlayCount]);
+    const overlay = { close: () => handleClose() };
+    setOverlays(overlays => [...overlays, overlay]);
+    return () =>
+      setOverlays(overlays => overlays.filter(other => other !== overlay));
+  }, [setOverlays]);
 
   return <Portal>{children}</Portal>;
 }
