@@ -18,6 +18,7 @@ it.each([
 });
 
 it.each([
+  ['id', 'not-a-uuid'],
   ['title', ''],
   ['title', ' '],
   ['title', 'a'.repeat(121)],
@@ -38,6 +39,9 @@ it.each([
   ],
   ['updatedAt', '2027-03-09T08:00:00'],
   ['updatedAt', '2027-02-30T08:00:00Z'],
+  ['updatedAt', '2027-02-30T08:00:00.000Z'],
+  ['updatedAt', '2027-03-09T25:00:00.000Z'],
+  ['updatedAt', '2027-03-09T08:00:60.000Z'],
   ['updatedAt', '9999-12-31T23:00:00-09:00'],
 ])('rejects %s %j', (field, value) => {
   const { error } = validateReminder({ [field]: value });
@@ -50,6 +54,7 @@ it.each([
   ['2027-03-09T13:30:00+0530', '2027-03-09T08:00:00.000Z'],
   ['2027-03-09 03:00:00.5-05', '2027-03-09T08:00:00.500Z'],
   ['2027-03-09T08:00:00.123456789Z', '2027-03-09T08:00:00.123Z'],
+  ['2027-03-09t08:00:00.000z', '2027-03-09T08:00:00.000Z'],
 ])('normalizes the instant %s', (updatedAt, expectedInstant) => {
   expect(validateReminder({ updatedAt }).value.updatedAt).toBe(expectedInstant);
 });
@@ -64,4 +69,16 @@ it('derives the wall time of an occurrence that has none', () => {
   });
 
   expect(value).toEqual(occurrence);
+});
+
+it('names the invalid field each time an invalid value repeats', () => {
+  const occurrence = buildOccurrence(buildReminder(), '2027-03-10');
+  const fields = ['floating', 'deleted', 'floating'];
+
+  const errors = fields.map(
+    field =>
+      RECORD_SCHEMAS.occurrences.validate({ ...occurrence, [field]: 7 }).error,
+  );
+
+  expect(errors.map(error => error.details[0].path[0])).toEqual(fields);
 });

@@ -83,10 +83,10 @@ export function getMonthStart(date) {
   return `${date.slice(0, 8)}01`;
 }
 
-export function getMonthEnd(date) {
+export const getMonthEnd = memoize(date => {
   const epochMonth = getEpochMonth(parseDate(getMonthStart(date)));
   return formatEpochDay(getLastEpochDay(epochMonth));
-}
+});
 
 /** True for an existing date in the years 1000 to 9999. */
 export function isValidDate(date) {

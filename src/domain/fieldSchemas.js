@@ -22,18 +22,26 @@ export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
 const MIN_DATE = '0001-01-01';
 const MAX_DATE = '9999-12-30';
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const INSTANT_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+const NORMALIZED_INSTANT_PATTERN =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 /**
  * Rewrites an ISO instant with any offset and precision as UTC with
  * milliseconds, so that instants compare as strings. Returns null if invalid.
  */
 function normalizeInstant(text) {
+  if (!isValidDate(text.slice(0, 10))) {
+    return null;
+  }
+  if (NORMALIZED_INSTANT_PATTERN.test(text)) {
+    return text;
+  }
   const match = INSTANT_PATTERN.exec(text);
-  if (!match || !isValidDate(match[1])) {
+  if (!match) {
     return null;
   }
   const [, date, time, seconds = '00', fraction = ''] = match;
@@ -56,7 +64,10 @@ export function createTextSchema(limit) {
   });
 }
 
-export const idSchema = Joi.string().lowercase().pattern(UUID_PATTERN);
+// Joi's `lowercase` calls `toLocaleLowerCase`, which is much slower.
+export const idSchema = Joi.string().custom((id, helpers) =>
+  UUID_PATTERN.test(id) ? id.toLowerCase() : helpers.error('any.invalid'),
+);
 
 export const dateSchema = Joi.string().custom((date, helpers) =>
   isValidDate(date) && date >= MIN_DATE && date <= MAX_DATE

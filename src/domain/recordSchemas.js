@@ -23,6 +23,7 @@ import { convertUtcToWallTime } from './zones';
 
 const STATUSES = ['upcoming', 'pending', 'done', 'dismissed', 'skipped'];
 const MAX_PROVIDER_ID_LENGTH = 200;
+const MAX_CACHED_RESULT_COUNT = 5000;
 
 const flagSchema = Joi.boolean().default(false);
 
@@ -40,6 +41,23 @@ function createRequiredTextSchema(limit) {
     .pattern(/\S/)
     .required()
     .when('deleted', { is: true, then: Joi.allow('') });
+}
+
+/**
+ * Validates each distinct value of a field once. Joi's default cache clones its
+ * result on every hit, which takes as long as the validation.
+ */
+function cacheResults(fieldSchema) {
+  const resultsByValue = new Map();
+  return fieldSchema.cache({
+    get: value => resultsByValue.get(value),
+    set(value, result) {
+      if (resultsByValue.size >= MAX_CACHED_RESULT_COUNT) {
+        resultsByValue.clear();
+      }
+      resultsByValue.set(value, result);
+    },
+  });
 }
 
 function addWallTime(occurrence) {
@@ -73,19 +91,20 @@ const reminderSchema = Joi.object({
   updatedAt: instantSchema.required(),
 });
 
+// Most records are occurrences, and most of their fields have few distinct values.
 const occurrenceSchema = Joi.object({
   id: idSchema.required(),
-  reminderId: idSchema.required(),
-  titleSnapshot: createOptionalTextSchema(MAX_TITLE_LENGTH),
+  reminderId: cacheResults(idSchema.required()),
+  titleSnapshot: cacheResults(createOptionalTextSchema(MAX_TITLE_LENGTH)),
   dueUtc: instantSchema.required(),
-  tz: zoneSchema.required(),
-  wallDate: dateSchema,
-  wallTime: timeSchema,
-  floating: flagSchema,
-  status: Joi.valid(...STATUSES).required(),
-  snoozedUntil: allowNull(instantSchema),
+  tz: cacheResults(zoneSchema.required()),
+  wallDate: cacheResults(dateSchema),
+  wallTime: cacheResults(timeSchema),
+  floating: cacheResults(flagSchema),
+  status: cacheResults(Joi.valid(...STATUSES).required()),
+  snoozedUntil: cacheResults(allowNull(instantSchema)),
   resolvedAt: allowNull(instantSchema),
-  deleted: flagSchema,
+  deleted: cacheResults(flagSchema),
   updatedAt: instantSchema.required(),
 }).custom(addWallTime);
 
