@@ -118,9 +118,9 @@ describe('Info.plist', () => {
   });
 
   it.each(INSTALLABLE_APP_IDS)('allows detecting the %s app', appId => {
-    const urls = info.LSApplicationQueriesSchemes.map(scheme => `${scheme}://`);
+    const [scheme] = buildDetectionUrl(appId, 'ios').split(':');
 
-    expect(urls).toContain(buildDetectionUrl(appId, 'ios'));
+    expect(info.LSApplicationQueriesSchemes).toContain(scheme);
   });
 
   it('enables background fetch', () => {
