@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { listAlertChecks, summarizeAlertChecks } from '../domain/alertCheck';
-import { convertUtcToWallTime } from '../domain/zones';
+import { convertUtcToWallDate } from '../domain/zones';
 import { selectAlertStatus } from './notifications/alertStatusSlice';
 import { selectTimeContext } from './selectors';
 
@@ -21,5 +21,5 @@ export function selectLastAlertDate(state) {
   const { deviceZone } = selectTimeContext(state);
   return lastAlertMs === null
     ? null
-    : convertUtcToWallTime(lastAlertMs, deviceZone).date;
+    : convertUtcToWallDate(lastAlertMs, deviceZone);
 }

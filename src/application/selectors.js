@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getLiveReminder, listPendingOccurrences } from '../domain/occurrences';
 import { listLiveRecords } from '../domain/records';
-import { convertUtcToWallTime } from '../domain/zones';
+import { convertUtcToWallDate } from '../domain/zones';
 import { createFormatters } from '../i18n/formatters';
 import { selectDevice } from './deviceSlice';
 import { selectSettings } from './settingsSlice';
@@ -45,7 +45,7 @@ export function readTimeContext(state, clock) {
 
 export function selectToday(state) {
   const { nowMs, deviceZone } = selectTimeContext(state);
-  return convertUtcToWallTime(nowMs, deviceZone).date;
+  return convertUtcToWallDate(nowMs, deviceZone);
 }
 
 export const selectPendingOccurrences = createSelector(

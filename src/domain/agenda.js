@@ -18,7 +18,7 @@ import {
   getSchedule,
   listActiveReminders,
 } from './reminderSchedule';
-import { convertUtcToWallTime, convertWallTimeToUtc } from './zones';
+import { convertUtcToWallDate, convertWallTimeToUtc } from './zones';
 
 /**
  * An entry has no occurrence id, because deriving one for every date of a month
@@ -56,7 +56,7 @@ const getRecordFilterFrom = memoize(fromDate =>
  */
 function createRecordTest(records, { nowMs }) {
   // No zone's date is more than a day behind that of UTC.
-  const fromDate = addDays(convertUtcToWallTime(nowMs, 'UTC').date, -1);
+  const fromDate = addDays(convertUtcToWallDate(nowMs, 'UTC'), -1);
   const recordsByReminderId = groupBy(
     getRecordFilterFrom(fromDate)(records.occurrences),
     record => record.reminderId,

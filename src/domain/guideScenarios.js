@@ -3,7 +3,11 @@ import { isDaytime } from './hourBands';
 import { findWallDate } from './recurrence';
 import { createRecurrence, LAST_DAY_FIELDS } from './recurrenceEditing';
 import { getCanonicalZone, getMinutesAhead } from './zoneChoices';
-import { convertUtcToWallTime, convertWallTimeToUtc } from './zones';
+import {
+  convertUtcToWallDate,
+  convertUtcToWallTime,
+  convertWallTimeToUtc,
+} from './zones';
 
 const WORKDAYS = [1, 2, 3, 4, 5];
 const TUESDAY = 2;
@@ -80,9 +84,7 @@ const SCENARIOS = [
 
 function buildExample(scenario, tz, nowMs) {
   const { id, zones, getWallDate, rule, hasPlace = false, fields } = scenario;
-  const wallDate = getWallDate(
-    addDays(convertUtcToWallTime(nowMs, tz).date, 1),
-  );
+  const wallDate = getWallDate(addDays(convertUtcToWallDate(nowMs, tz), 1));
   const recurrence = rule ? createRecurrence(rule.freq, wallDate, rule) : null;
   return {
     id,

@@ -9,7 +9,7 @@ import {
   isActive,
   yieldsOccurrence,
 } from './reminderSchedule';
-import { convertUtcToWallTime, convertWallTimeToUtc } from './zones';
+import { convertUtcToWallDate, convertWallTimeToUtc } from './zones';
 
 /**
  * @typedef {object} TimeContext
@@ -167,7 +167,7 @@ export function getSnoozeEndMs({ record, reminder }, nowMs) {
 export function getLocalDate(occurrence, deviceZone) {
   return occurrence.floating
     ? occurrence.wallDate
-    : convertUtcToWallTime(occurrence.dueMs, deviceZone).date;
+    : convertUtcToWallDate(occurrence.dueMs, deviceZone);
 }
 
 /**

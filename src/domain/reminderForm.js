@@ -4,7 +4,11 @@
  */
 import { HOUR_MS, MINUTE_MS } from './calendar';
 import { getCanonicalZone } from './zoneChoices';
-import { convertUtcToWallTime, getOffsetMinutes } from './zones';
+import {
+  convertUtcToWallDate,
+  convertUtcToWallTime,
+  getOffsetMinutes,
+} from './zones';
 
 const MIN_LEAD_MS = 10 * MINUTE_MS;
 const OTHER_DAY_TIME = '09:00';
@@ -27,7 +31,7 @@ function findNextWholeHour({ nowMs, deviceZone }) {
 }
 
 function getDefaultStart(requestedDate, context) {
-  const today = convertUtcToWallTime(context.nowMs, context.deviceZone).date;
+  const today = convertUtcToWallDate(context.nowMs, context.deviceZone);
   return requestedDate && requestedDate !== today
     ? { date: requestedDate, time: OTHER_DAY_TIME }
     : findNextWholeHour(context);

@@ -50,9 +50,17 @@ export function convertWallTimeToUtc(date, time, tz) {
   return convertWallMsToUtc(encodeWallTime(date, time), tz);
 }
 
+function convertUtcToWallMs(instantMs, tz) {
+  return instantMs + getOffsetMinutes(tz, instantMs) * MINUTE_MS;
+}
+
+export function convertUtcToWallDate(instantMs, tz) {
+  return formatEpochDay(Math.floor(convertUtcToWallMs(instantMs, tz) / DAY_MS));
+}
+
 /** @returns {{ date: string, time: string }} */
 export function convertUtcToWallTime(instantMs, tz) {
-  const wallMs = instantMs + getOffsetMinutes(tz, instantMs) * MINUTE_MS;
+  const wallMs = convertUtcToWallMs(instantMs, tz);
   const epochDay = Math.floor(wallMs / DAY_MS);
   const minuteOfDay = Math.floor((wallMs - epochDay * DAY_MS) / MINUTE_MS);
   return {

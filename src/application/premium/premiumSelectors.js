@@ -1,5 +1,5 @@
 import { getEntitlementStatus } from '../../domain/entitlement';
-import { convertUtcToWallTime } from '../../domain/zones';
+import { convertUtcToWallDate } from '../../domain/zones';
 import { selectTimeContext } from '../selectors';
 import { selectEntitlement } from './entitlementSlice';
 
@@ -27,6 +27,6 @@ export function selectPeriodEndDate(state) {
   const { expiresAt } = selectEntitlement(state);
   const { nowMs, deviceZone } = selectTimeContext(state);
   return expiresAt && Date.parse(expiresAt) > nowMs
-    ? convertUtcToWallTime(Date.parse(expiresAt), deviceZone).date
+    ? convertUtcToWallDate(Date.parse(expiresAt), deviceZone)
     : null;
 }
