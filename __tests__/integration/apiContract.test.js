@@ -311,3 +311,25 @@ describe.each([
     });
   });
 });
+
+describe('the Go server without storage and mail', () => {
+  let server;
+
+  beforeAll(async () => {
+    server = await startDevServer({}, ['-without-services']);
+  }, SERVER_BUILD_TIMEOUT_MS);
+
+  afterAll(() => server?.stop());
+
+  it.each([
+    ['backups', (api, token) => api.listBackups(token)],
+    ['feedback', api => api.sendFeedback({ message: 'Hi' })],
+  ])('answers 501 for %s', async (feature, sendRequest) => {
+    const api = createApi(server.url);
+    const { token } = await api.createAccount(createSyncKey());
+
+    await expect(sendRequest(api, token)).rejects.toMatchObject({
+      status: 501,
+    });
+  });
+});

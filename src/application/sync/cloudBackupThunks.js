@@ -70,13 +70,12 @@ export function backUpIfDue() {
     dispatch(backupCheckScheduled(nowMs + BACKUP_RETRY_DELAY_MS));
     try {
       const [latest] = await dispatch(listCloudBackups());
-      const dueMs = latest
-        ? Date.parse(latest.createdAt) + BACKUP_INTERVAL_MS
+      // The server's clock may be ahead of the device's.
+      const latestMs = latest
+        ? Math.min(Date.parse(latest.createdAt), nowMs)
         : 0;
-      if (dueMs >= nowMs) {
-        dispatch(
-          backupCheckScheduled(Math.min(dueMs, nowMs + BACKUP_INTERVAL_MS)),
-        );
+      if (nowMs - latestMs <= BACKUP_INTERVAL_MS) {
+        dispatch(backupCheckScheduled(latestMs + BACKUP_INTERVAL_MS));
       } else if (selectIsSyncEnabled(getState())) {
         await dispatch(createCloudBackup());
       }

@@ -31,7 +31,7 @@ export function createSyncRunner(services, getStore) {
   const openAccount = createAccountOpener(services, getStore);
   const enqueue = createSerialQueue();
   const liveUpdates = createLiveUpdates(api, requestSync);
-  const retryTimer = createBackoffTimer(retrySync);
+  const retryTimer = createBackoffTimer(handleRetryTimeout);
   let queuedSync = null;
   let throttledUntilMs = 0;
 
@@ -104,7 +104,7 @@ export function createSyncRunner(services, getStore) {
     return hasSucceeded;
   }
 
-  function retrySync() {
+  function handleRetryTimeout() {
     throttledUntilMs = 0;
     requestSync();
   }
