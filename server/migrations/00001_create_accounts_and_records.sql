@@ -2,7 +2,8 @@
 CREATE TABLE accounts (
     id uuid PRIMARY KEY,
     key_hash bytea NOT NULL UNIQUE,
-    -- The number of the account's records that are not tombstones, for the quota check.
+    -- The number of the account's records with and without tombstones, for the quota check.
+    total_record_count integer NOT NULL DEFAULT 0,
     live_record_count integer NOT NULL DEFAULT 0 CHECK (live_record_count >= 0),
     -- At least the greatest synced_at of the account's records, even if the clock moves back.
     last_synced_at timestamptz NOT NULL DEFAULT 'epoch',
@@ -22,8 +23,9 @@ CREATE TABLE records (
     synced_at timestamptz NOT NULL,
     kind record_kind NOT NULL,
     deleted boolean NOT NULL,
-    -- Whether this version replaced a live one. An upsert's RETURNING cannot read the old row.
-    was_live boolean NOT NULL DEFAULT false,
+    -- Whether the replaced version was live; null for the first version. An upsert's RETURNING
+    -- cannot read the old row.
+    was_live boolean,
     payload json NOT NULL,
     PRIMARY KEY (account_id, id, kind),
     UNIQUE (account_id, synced_at)

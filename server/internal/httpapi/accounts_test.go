@@ -131,7 +131,7 @@ func TestCreateAccountRejectsOversizedBody(t *testing.T) {
 func TestDeleteAccountErasesRecordsAndTombstones(t *testing.T) {
 	server := startServer(t)
 	device := server.newDevice()
-	device.pushReminders(apitest.NewReminder(), apitest.NewReminder().With("deleted", true))
+	device.pushReminders(apitest.NewReminder(), newTombstone())
 
 	device.deleteAccount()
 

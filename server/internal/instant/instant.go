@@ -3,6 +3,7 @@ package instant
 
 import (
 	"errors"
+	"strings"
 	"time"
 )
 
@@ -30,6 +31,16 @@ func Parse(text string) (time.Time, error) {
 // Format writes value as toISOString does.
 func Format(value time.Time) string {
 	return value.UTC().Format(layout)
+}
+
+// Normalize returns text, which Parse must accept, in the form that Format writes.
+func Normalize(text string) string {
+	// At this length, valid text with three fractional digits can only end in Z.
+	if len(text) == len(layout) && strings.IndexByte(text, '.') == strings.IndexByte(layout, '.') {
+		return text
+	}
+	parsed, _ := Parse(text)
+	return Format(parsed)
 }
 
 // MarshalText implements encoding.TextMarshaler.

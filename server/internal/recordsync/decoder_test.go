@@ -91,6 +91,7 @@ func TestDecodeNormalizesValue(t *testing.T) {
 		{"upper-case reference", "placeId", "AAAAAAAA-BBBB-4CCC-8DDD-EEEEEEEEEEEE", "aaaaaaaa-bbbb-4ccc-8ddd-eeeeeeeeeeee"},
 		{"instant with an offset", "nextDueUtc", "2027-01-11T09:00:00+09:00", "2027-01-11T00:00:00.000Z"},
 		{"instant with microseconds", "updatedAt", "2027-01-11T00:00:00.123999Z", "2027-01-11T00:00:00.123Z"},
+		{"instant with a decimal comma", "updatedAt", "2027-01-11T00:00:00,123Z", "2027-01-11T00:00:00.123Z"},
 		{"lone surrogate", "title", json.RawMessage(`"a\ud83d"`), "a\uFFFD"},
 	}
 	for _, test := range tests {
@@ -98,6 +99,24 @@ func TestDecodeNormalizesValue(t *testing.T) {
 			payload := decodePayload(t, decoder, wrapReminders(apitest.NewReminder().With(test.field, test.value)))
 
 			assert.Equal(t, test.expected, payload[test.field])
+		})
+	}
+}
+
+func TestPayloadSizeDoesNotDependOnEncoding(t *testing.T) {
+	decoder := newDecoder(t)
+	minimal := string(encodeJSON(t, apitest.NewPlace().With("lat", 1).With("name", "a")))
+	for name, padded := range map[string]string{
+		"whitespace":     strings.ReplaceAll(minimal, `":`, "\" : \n"),
+		"trailing zeros": strings.Replace(minimal, `"lat":1`, `"lat":1.000000`, 1),
+		"escape":         strings.Replace(minimal, `"name":"a"`, `"name":"\u0061"`, 1),
+	} {
+		t.Run(name, func(t *testing.T) {
+			records, _, err := decoder.Decode(api.PushRequest{Places: []json.RawMessage{json.RawMessage(padded)}})
+
+			require.NoError(t, err)
+			require.Len(t, records, 1)
+			assert.Equal(t, minimal, string(records[0].Payload))
 		})
 	}
 }

@@ -20,16 +20,17 @@ import (
 func (s *Store) Push(ctx context.Context, accountID uuid.UUID, records []Record) ([]api.RejectedRecord, error) {
 	var rejections []api.RejectedRecord
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		liveCount, err := lockAccount(tx, accountID)
+		usage, err := lockAccount(tx, accountID)
 		if err != nil {
 			return err
 		}
-		if freeCount := s.quota - liveCount; len(records) > freeCount {
+		free := recordCounts{live: s.quota.live - usage.live, total: s.quota.total - usage.total}
+		if len(records) > min(free.live, free.total) {
 			storedVersions, err := selectVersions(tx, accountID, records)
 			if err != nil {
 				return err
 			}
-			records, rejections = s.applyQuota(records, storedVersions, freeCount)
+			records, rejections = s.applyQuota(records, storedVersions, free)
 		}
 		return upsertRecords(tx, accountID, records)
 	})
@@ -39,20 +40,20 @@ func (s *Store) Push(ctx context.Context, accountID uuid.UUID, records []Record)
 	return rejections, nil
 }
 
-// lockAccount locks the account's row until tx ends and returns its number of live records.
-func lockAccount(tx *gorm.DB, accountID uuid.UUID) (int, error) {
+// lockAccount locks the account's row until tx ends and returns its record counts.
+func lockAccount(tx *gorm.DB, accountID uuid.UUID) (recordCounts, error) {
 	var isDeleted bool
-	var liveCount int
-	err := tx.Raw(LockAccountSQL, accountID).Row().Scan(&isDeleted, &liveCount)
+	var usage recordCounts
+	err := tx.Raw(LockAccountSQL, accountID).Row().Scan(&isDeleted, &usage.live, &usage.total)
 	switch {
 	case errors.Is(err, sql.ErrNoRows):
-		return 0, account.ErrNotFound
+		return recordCounts{}, account.ErrNotFound
 	case err != nil:
-		return 0, fmt.Errorf("lock account: %w", err)
+		return recordCounts{}, fmt.Errorf("lock account: %w", err)
 	case isDeleted:
-		return 0, account.ErrDeleted
+		return recordCounts{}, account.ErrDeleted
 	}
-	return liveCount, nil
+	return usage, nil
 }
 
 func upsertRecords(tx *gorm.DB, accountID uuid.UUID, records []Record) error {

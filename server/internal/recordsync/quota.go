@@ -9,6 +9,16 @@ import (
 	"zonebell/server/api"
 )
 
+// totalQuotaFactor is the ratio of the quota with tombstones to the quota of live records.
+// Tombstones are never purged, and those of unknown ids must be stored after a database restore, so
+// only this limit bounds the size of an account.
+const totalQuotaFactor = 10
+
+// recordCounts is a number of records without and with tombstones.
+type recordCounts struct {
+	live, total int
+}
+
 // selectVersions returns the stored versions of records, without their payloads.
 func selectVersions(tx *gorm.DB, accountID uuid.UUID, records []Record) (map[Key]Record, error) {
 	ids := make([]uuid.UUID, len(records))
@@ -27,46 +37,53 @@ func selectVersions(tx *gorm.DB, accountID uuid.UUID, records []Record) (map[Key
 	return versionsByKey, nil
 }
 
-// applyQuota accepts every update and deletion, and as many additions as freeCount and the deletions
-// leave room for.
-func (s *Store) applyQuota(records []Record, storedVersions map[Key]Record, freeCount int) ([]Record, []api.RejectedRecord) {
+// applyQuota accepts every update and deletion of a stored record, and the additions that fit in
+// free after those deletions.
+func (s *Store) applyQuota(records []Record, storedVersions map[Key]Record, free recordCounts) ([]Record, []api.RejectedRecord) {
 	for _, record := range records {
-		if getLiveCountChange(record, storedVersions) < 0 {
-			freeCount++
+		if getCountChange(record, storedVersions).live < 0 {
+			free.live++
 		}
 	}
 
 	var accepted []Record
 	var rejections []api.RejectedRecord
 	for _, record := range records {
-		isAddition := getLiveCountChange(record, storedVersions) > 0
-		if isAddition && freeCount <= 0 {
-			rejections = append(rejections, api.RejectedRecord{
-				ID:      record.ID.String(),
-				Code:    api.RejectedRecordCodeQuotaExceeded,
-				Message: fmt.Sprintf("an account may contain at most %d live records", s.quota),
-			})
-			continue
+		switch change := getCountChange(record, storedVersions); {
+		case change.live > 0 && free.live <= 0:
+			rejections = append(rejections, rejectExcessRecord(record, s.quota.live, "live records"))
+		case change.total > 0 && free.total <= 0:
+			rejections = append(rejections, rejectExcessRecord(record, s.quota.total, "records including tombstones"))
+		default:
+			free.live -= max(change.live, 0)
+			free.total -= change.total
+			accepted = append(accepted, record)
 		}
-		if isAddition {
-			freeCount--
-		}
-		accepted = append(accepted, record)
 	}
 	return accepted, rejections
 }
 
-// getLiveCountChange returns the effect of pushing record on the number of live records: -1, 0 or 1.
-func getLiveCountChange(record Record, storedVersions map[Key]Record) int {
+// getCountChange returns the effect of pushing record on the counts of its account.
+func getCountChange(record Record, storedVersions map[Key]Record) recordCounts {
 	stored, exists := storedVersions[record.Key]
-	wasLive := exists && !stored.Deleted
 	switch {
-	case exists && !record.UpdatedAt.After(stored.UpdatedAt):
-		return 0
-	case wasLive && record.Deleted:
-		return -1
-	case !wasLive && !record.Deleted:
-		return 1
+	case !exists && record.Deleted:
+		return recordCounts{total: 1}
+	case !exists:
+		return recordCounts{live: 1, total: 1}
+	case record.Deleted == stored.Deleted || !record.UpdatedAt.After(stored.UpdatedAt):
+		return recordCounts{}
+	case record.Deleted:
+		return recordCounts{live: -1}
+	default:
+		return recordCounts{live: 1}
 	}
-	return 0
+}
+
+func rejectExcessRecord(record Record, limit int, unit string) api.RejectedRecord {
+	return api.RejectedRecord{
+		ID:      record.ID.String(),
+		Code:    api.RejectedRecordCodeQuotaExceeded,
+		Message: fmt.Sprintf("an account may contain at most %d %s", limit, unit),
+	}
 }

@@ -25,6 +25,14 @@ var validateFormats = openapi3.WithStringFormatValidators(map[string]openapi3.St
 // replaceInvalidUnicode decodes half an emoji, which a truncated JavaScript string can end in, as U+FFFD.
 var replaceInvalidUnicode = jsontext.AllowInvalidUTF8(true)
 
+// minimizeEncoding makes the size of a payload depend only on its validated values.
+var minimizeEncoding = json.JoinOptions(
+	replaceInvalidUnicode,
+	jsontext.CanonicalizeRawInts(true),
+	jsontext.CanonicalizeRawFloats(true),
+	jsontext.AllowDuplicateNames(true), // Decoding has already checked the names.
+)
+
 // recordSchema contains the rules for one kind of record.
 type recordSchema struct {
 	kind   Kind
@@ -55,21 +63,30 @@ func (s recordSchema) decodeRecord(rawRecord []byte) (Record, error) {
 	if err := s.schema.VisitJSON(fields, validateFormats); err != nil {
 		return Record{}, describeSchemaError(err)
 	}
-	if err := s.normalizeStrings(fields); err != nil {
+	isChanged, err := s.normalizeStrings(fields)
+	if err != nil {
 		return Record{}, err
 	}
 
 	// The schema has validated id and updatedAt. Only a place may lack updatedAt.
-	id := uuid.MustParse(fields["id"].(string))
-	updatedAt := time.Unix(0, 0).UTC()
-	if text, ok := fields["updatedAt"].(string); ok {
-		updatedAt, _ = instant.Parse(text)
+	record := Record{
+		Key:       Key{Kind: s.kind, ID: uuid.MustParse(fields["id"].(string))},
+		UpdatedAt: time.Unix(0, 0).UTC(),
+		Deleted:   isTombstone,
 	}
-	payload, err := json.Marshal(&value, json.Deterministic(true))
+	if text, ok := fields["updatedAt"].(string); ok {
+		record.UpdatedAt, _ = instant.Parse(text)
+	}
+	// Reformatting rawRecord is several times faster than encoding fields.
+	if isTombstone || isChanged {
+		record.Payload, err = json.Marshal(&value, json.Deterministic(true))
+	} else {
+		record.Payload, err = jsontext.AppendFormat(nil, rawRecord, minimizeEncoding)
+	}
 	if err != nil {
 		return Record{}, fmt.Errorf("encode record: %w", err)
 	}
-	return Record{Key: Key{Kind: s.kind, ID: id}, UpdatedAt: updatedAt, Deleted: isTombstone, Payload: payload}, nil
+	return record, nil
 }
 
 func (s recordSchema) checkRequiredText(fields map[string]any) error {
@@ -81,26 +98,34 @@ func (s recordSchema) checkRequiredText(fields map[string]any) error {
 	return nil
 }
 
-// normalizeStrings rewrites the ids and instants of validated fields in canonical form, and rejects
-// NUL, which PostgreSQL's text types cannot represent.
-func (s recordSchema) normalizeStrings(fields map[string]any) error {
+// normalizeStrings rewrites the ids and instants of validated fields in canonical form, and reports
+// whether any changed. It rejects NUL, which PostgreSQL's text types cannot represent.
+func (s recordSchema) normalizeStrings(fields map[string]any) (isChanged bool, err error) {
 	for name, value := range fields {
 		text, isString := value.(string)
 		if !isString {
 			continue
 		}
 		if strings.ContainsRune(text, 0) {
-			return fmt.Errorf("%s: must not contain NUL", name)
+			return false, fmt.Errorf("%s: must not contain NUL", name)
 		}
-		switch s.schema.Properties[name].Value.Format {
-		case "uuid":
-			fields[name] = strings.ToLower(text)
-		case "date-time":
-			parsed, _ := instant.Parse(text)
-			fields[name] = instant.Format(parsed)
+		if canonical := normalizeString(text, s.schema.Properties[name].Value.Format); canonical != text {
+			fields[name] = canonical
+			isChanged = true
 		}
 	}
-	return nil
+	return isChanged, nil
+}
+
+func normalizeString(text, format string) string {
+	switch format {
+	case "uuid":
+		return strings.ToLower(text)
+	case "date-time":
+		return instant.Normalize(text)
+	default:
+		return text
+	}
 }
 
 // describeSchemaError omits the value and the schema that kin-openapi's own message contains.

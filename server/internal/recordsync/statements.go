@@ -7,7 +7,8 @@ import "zonebell/server/internal/changefeed"
 
 // LockAccountSQL serializes the pushes of account $1.
 const LockAccountSQL = `
-SELECT deleted_at IS NOT NULL, live_record_count FROM accounts WHERE id = $1 FOR NO KEY UPDATE`
+SELECT deleted_at IS NOT NULL, live_record_count, total_record_count
+FROM accounts WHERE id = $1 FOR NO KEY UPDATE`
 
 // UpsertRecordsSQL stores, for account $1, each record of the column arrays $2 to $6 that is later
 // than its stored version. If it stored any, it updates the account and notifies the listeners.
@@ -35,13 +36,15 @@ WITH clock AS (
     RETURNING synced_at, NOT deleted AS is_live, was_live
 ), totals AS (
     SELECT max(synced_at) AS last_synced_at,
-        count(*) FILTER (WHERE is_live) - count(*) FILTER (WHERE was_live) AS live_count_change
+        count(*) FILTER (WHERE is_live) - count(*) FILTER (WHERE was_live) AS live_count_change,
+        count(*) FILTER (WHERE was_live IS NULL) AS inserted_count
     FROM stored
     HAVING count(*) > 0
 )
 UPDATE accounts
 SET last_synced_at = totals.last_synced_at,
-    live_record_count = live_record_count + totals.live_count_change
+    live_record_count = live_record_count + totals.live_count_change,
+    total_record_count = total_record_count + totals.inserted_count
 FROM totals
 WHERE id = $1
 RETURNING pg_notify('` + changefeed.Channel + `', id::text)`
@@ -63,5 +66,5 @@ ORDER BY page.synced_at`
 // eraseRecordsSQL deletes the records of account $1. The notification makes connected devices pull.
 const eraseRecordsSQL = `
 WITH erased AS (DELETE FROM records WHERE account_id = $1)
-UPDATE accounts SET live_record_count = 0 WHERE id = $1
+UPDATE accounts SET live_record_count = 0, total_record_count = 0 WHERE id = $1
 RETURNING pg_notify('` + changefeed.Channel + `', id::text)`

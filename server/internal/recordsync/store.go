@@ -10,12 +10,12 @@ import (
 // Store reads and writes the records table. Every statement is scoped by account.
 type Store struct {
 	db    *gorm.DB
-	quota int
+	quota recordCounts
 }
 
-// NewStore returns a Store that allows each account up to quota live records.
-func NewStore(db *gorm.DB, quota int) *Store {
-	return &Store{db: db, quota: quota}
+// NewStore returns a Store that allows each account up to liveQuota live records.
+func NewStore(db *gorm.DB, liveQuota int) *Store {
+	return &Store{db: db, quota: recordCounts{live: liveQuota, total: totalQuotaFactor * liveQuota}}
 }
 
 // EraseRecords is the account.EraseFunc for records and tombstones.
