@@ -21,7 +21,7 @@ const COLUMNS = [
   'modificationDate',
 ];
 
-function parseCity(line) {
+function parseRow(line) {
   const values = line.split('\t');
   const getValue = column => values[COLUMNS.indexOf(column)];
   return {
@@ -38,4 +38,4 @@ function formatRow(row) {
   return COLUMNS.map(column => row[column] ?? '').join('\t');
 }
 
-module.exports = { formatRow, parseCity };
+module.exports = { formatRow, parseRow };

@@ -5,13 +5,10 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"os"
 
 	"github.com/jackc/pgx/v5/pgconn"
-	"gorm.io/gorm"
 
 	"zonebell/server/internal/database/databaseadmin"
-	"zonebell/server/internal/place"
 )
 
 // createDatabase returns the URL of a new temporary database, or of the development database, which
@@ -43,24 +40,4 @@ func dropDatabase(databaseURL string, logger *slog.Logger) {
 	if err := databaseadmin.Drop(context.Background(), databaseURL); err != nil {
 		logger.Error("the temporary database remains", "error", err)
 	}
-}
-
-// seedPlaces imports the GeoNames file at path, unless the database already has places.
-func seedPlaces(ctx context.Context, db *gorm.DB, path string) error {
-	store := place.NewStore(db)
-	isEmpty, err := store.IsEmpty(ctx)
-	if err != nil || !isEmpty {
-		return err
-	}
-	file, err := os.Open(path)
-	if err != nil {
-		return err
-	}
-	defer file.Close()
-	summary, err := store.Import(ctx, file, nil)
-	if err != nil {
-		return err
-	}
-	fmt.Fprintf(os.Stderr, "Imported %d places\n", summary.ImportedCount)
-	return nil
 }

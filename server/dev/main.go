@@ -30,7 +30,7 @@ func main() {
 	var flags flags
 	flag.BoolVar(&flags.isDatabaseTemporary, "temporary-database", false, "create a uniquely named database and drop it on exit")
 	flag.BoolVar(&flags.areServicesDisabled, "without-services", false, "answer 501 for backups and feedback, like a server without S3 and SMTP")
-	flag.StringVar(&flags.placesPath, "places", "", "import this GeoNames `file` in the background if the database has no places")
+	flag.StringVar(&flags.placesPath, "places", "", "import this GeoNames `file` once, in the background")
 	flag.Parse()
 
 	// A parent process that exits first closes the output pipes, which must not prevent the cleanup.

@@ -5,7 +5,6 @@ import (
 	"net/http"
 	"os"
 	"os/exec"
-	"path/filepath"
 	"strings"
 	"syscall"
 	"testing"
@@ -95,8 +94,7 @@ func TestExplainsMissingPostgreSQLInOneLine(t *testing.T) {
 }
 
 func TestImportsPlacesInBackground(t *testing.T) {
-	path := filepath.Join(t.TempDir(), "places.txt")
-	require.NoError(t, os.WriteFile(path, []byte(apitest.GeoNamesDump), 0o600))
+	path := writeSeed(t, apitest.GeoNamesDump)
 
 	client := startCommand(t, newCommand(t, nil, "-temporary-database", "-places", path))
 

@@ -35,9 +35,7 @@ CREATE TABLE features (
 CREATE INDEX features_city_index ON features (country_code, region_code, lat, lon)
 WHERE kind = 'city' AND population > 0;
 
--- The features with their addresses. An address refers to other features, which can be imported
--- in any order and from several files, so every import ends by refreshing this view.
-CREATE MATERIALIZED VIEW places AS
+CREATE VIEW features_with_addresses AS
 SELECT
     feature.geoname_id,
     feature.lat,
@@ -88,22 +86,39 @@ WHERE feature.kind <> 'region' OR NOT EXISTS (
             OR tsvector_to_array(feature.lexemes) @> tsvector_to_array(candidate.name_lexemes))
 );
 
-CREATE UNIQUE INDEX places_geoname_id_index ON places (geoname_id);
-CREATE INDEX places_lexemes_index ON places USING gin (lexemes);
-CREATE INDEX places_major_lexemes_index ON places USING gin (lexemes) WHERE is_major;
-CREATE INDEX places_trigram_index ON places USING gin (normalized_name gin_trgm_ops);
+-- Builds the two tables that a search reads. An address refers to other features, which can be
+-- imported in any order, so every import ends with this procedure. Searches read the previous tables
+-- until its last statements. A concurrently refreshed materialized view takes twice as long.
+-- +goose StatementBegin
+CREATE PROCEDURE rebuild_places() LANGUAGE plpgsql SET jit = off AS $$
+BEGIN
+    ANALYZE features;
+    CREATE TABLE new_places AS SELECT * FROM features_with_addresses;
+    CREATE INDEX ON new_places USING gin (lexemes);
+    CREATE INDEX ON new_places USING gin (lexemes) WHERE is_major;
+    CREATE INDEX ON new_places USING gin (normalized_name gin_trgm_ops);
 
--- The words to which a typo can be corrected.
-CREATE MATERIALIZED VIEW major_place_words AS
-SELECT DISTINCT substr(lexeme, 3) COLLATE "C" AS word
-FROM places, unnest(tsvector_to_array(lexemes)) AS lexeme
-WHERE is_major AND lexeme ~ '^w/[a-z]+$';
+    -- The words to which a typo can be corrected.
+    CREATE TABLE new_major_place_words AS
+    SELECT DISTINCT substr(lexeme, 3) COLLATE "C" AS word
+    FROM new_places, unnest(tsvector_to_array(lexemes)) AS lexeme
+    WHERE is_major AND lexeme ~ '^w/[a-z]+$';
+    CREATE UNIQUE INDEX ON new_major_place_words (word);
+    ANALYZE new_places, new_major_place_words;
 
-CREATE UNIQUE INDEX major_place_words_word_index ON major_place_words (word);
+    DROP TABLE IF EXISTS places, major_place_words;
+    ALTER TABLE new_places RENAME TO places;
+    ALTER TABLE new_major_place_words RENAME TO major_place_words;
+END
+$$;
+-- +goose StatementEnd
+
+CALL rebuild_places();
 
 -- +goose Down
-DROP MATERIALIZED VIEW major_place_words;
-DROP MATERIALIZED VIEW places;
+DROP TABLE places, major_place_words;
+DROP PROCEDURE rebuild_places;
+DROP VIEW features_with_addresses;
 DROP TABLE features;
 DROP TYPE feature_kind;
 DROP FUNCTION compute_distance_km;

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"zonebell/server/internal/apitest"
+	"zonebell/server/internal/database/databasetest"
 )
 
 // pushConcurrently starts pushing occurrences in batches of batchSize, four batches at a time. The
@@ -39,11 +40,7 @@ func startBlockedPush(t *testing.T, server *testServer) (*gorm.DB, <-chan error)
 	require.NoError(t, tx.Exec("SELECT FROM accounts FOR UPDATE").Error)
 
 	pushResult := pushConcurrently(device, apitest.BuildRecords(1, apitest.NewOccurrence), 1)
-	require.Eventually(t, func() bool {
-		var waiterCount int64
-		server.db.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&waiterCount)
-		return waiterCount == 1
-	}, waitTimeout, pollInterval)
+	databasetest.WaitForBlockedStatement(t, server.db)
 	return tx, pushResult
 }
 

@@ -61,7 +61,7 @@ func TestLogContainsNoCredentialOrUserText(t *testing.T) {
 	}
 
 	sendRequests()
-	require.NoError(t, server.db.Exec("DROP TABLE records, features CASCADE").Error)
+	require.NoError(t, server.db.Exec("DROP TABLE records, places").Error)
 	sendRequests()
 
 	log := server.readCompleteLog()

@@ -35,16 +35,11 @@ func (h *handlers) SearchPlaces(ctx context.Context, request api.SearchPlacesReq
 			Address:    match.Address,
 			Lat:        &match.Lat,
 			Lon:        &match.Lon,
-			ProviderID: convertEmptyToNil(match.ProviderID),
-			Tz:         convertEmptyToNil(match.TimeZone),
+			ProviderID: &match.ProviderID,
+		}
+		if match.TimeZone != "" {
+			response[index].Tz = &match.TimeZone
 		}
 	}
 	return response, nil
-}
-
-func convertEmptyToNil(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
 }

@@ -36,11 +36,12 @@ const (
 const (
 	maxNameLength       = 200
 	maxRegionCodeLength = 20
+	maxTimeZoneLength   = 64
 )
 
 var (
 	countryCodePattern = regexp.MustCompile(`^([A-Z]{2})?$`)
-	timeZonePattern    = regexp.MustCompile(`^[A-Za-z][A-Za-z0-9_+/-]{0,63}$`)
+	timeZonePattern    = regexp.MustCompile(`^[A-Za-z][\w+-]*(/[\w+-]+)*$`)
 )
 
 // errInvalidRow marks an error that affects one row only.
@@ -116,8 +117,8 @@ func parseGeoNamesLine(line string) (geoNamesRow, error) {
 		population:     population,
 	}
 	// The zone is optional, so a malformed one does not invalidate the row.
-	if timeZonePattern.MatchString(columns[columnTimeZone]) {
-		row.timeZone = columns[columnTimeZone]
+	if timeZone := columns[columnTimeZone]; len(timeZone) <= maxTimeZoneLength && timeZonePattern.MatchString(timeZone) {
+		row.timeZone = timeZone
 	}
 	return row, row.validate()
 }

@@ -85,11 +85,15 @@ func TestDecodeGeoNamesDescribesInvalidRow(t *testing.T) {
 	}
 }
 
-func TestDecodeGeoNamesKeepsRowWithMalformedTimeZone(t *testing.T) {
-	rows, _ := decodeDump(buildLine(columnValues{columnTimeZone: "Asia/ Bangkok"}))
+func TestDecodeGeoNamesDropsOnlyMalformedTimeZone(t *testing.T) {
+	for _, timeZone := range []string{"Asia/ Bangkok", "Asia/", "Asia//Bangkok", strings.Repeat("A", 65)} {
+		t.Run(timeZone, func(t *testing.T) {
+			rows, _ := decodeDump(buildLine(columnValues{columnTimeZone: timeZone}))
 
-	require.Len(t, rows, 1)
-	assert.Empty(t, rows[0].timeZone)
+			require.Len(t, rows, 1)
+			assert.Empty(t, rows[0].timeZone)
+		})
+	}
 }
 
 func TestDecodeGeoNamesStopsAtOverlongLine(t *testing.T) {

@@ -1,6 +1,7 @@
 package place
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -8,6 +9,7 @@ import (
 	"maps"
 	"slices"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -16,18 +18,6 @@ const importBatchSize = 1000
 
 // ErrNoPlaces means that a file has no row to import, as when it is not a GeoNames dump.
 var ErrNoPlaces = errors.New("no places found, expected an unzipped GeoNames dump")
-
-// refreshStatements update the materialized views without blocking searches.
-var refreshStatements = []string{
-	"ANALYZE features",
-	"REFRESH MATERIALIZED VIEW CONCURRENTLY places",
-	"REFRESH MATERIALIZED VIEW CONCURRENTLY major_place_words",
-	// Until autovacuum runs, every search would scan the pending list of an index linearly.
-	"SELECT gin_clean_pending_list('places_lexemes_index')",
-	"SELECT gin_clean_pending_list('places_major_lexemes_index')",
-	"SELECT gin_clean_pending_list('places_trigram_index')",
-	"ANALYZE places, major_place_words",
-}
 
 // ImportSummary counts the rows that an import has read.
 type ImportSummary struct {
@@ -44,93 +34,80 @@ type ImportSummary struct {
 // one transaction, so a failed or canceled import changes nothing. onProgress, unless nil, is
 // called after each batch of rows.
 func (s *Store) Import(ctx context.Context, dump io.Reader, onProgress func(ImportSummary)) (ImportSummary, error) {
-	run := importRun{onProgress: onProgress, batch: map[int64]feature{}}
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	var summary ImportSummary
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		// This lock mode serializes imports, which could otherwise deadlock, and allows reads.
 		if err := tx.Exec("LOCK TABLE features IN SHARE ROW EXCLUSIVE MODE").Error; err != nil {
 			return fmt.Errorf("lock features: %w", err)
 		}
-		if err := run.storeDump(tx, dump); err != nil {
+		if summary, err = storeDump(tx, dump, onProgress); err != nil {
 			return err
 		}
-		return refreshPlaces(tx)
+		if err := tx.Exec("CALL rebuild_places()").Error; err != nil {
+			return fmt.Errorf("rebuild places: %w", err)
+		}
+		return nil
 	})
 	if err != nil {
 		return ImportSummary{}, fmt.Errorf("import places: %w", err)
 	}
-	return run.summary, nil
+	return summary, nil
 }
 
-type importRun struct {
-	onProgress func(ImportSummary)
-	summary    ImportSummary
-	// batch is keyed by GeoNames id, because one upsert cannot affect a row twice.
-	batch map[int64]feature
-}
-
-func (r *importRun) storeDump(tx *gorm.DB, dump io.Reader) error {
-	for row, err := range decodeGeoNames(dump) {
-		switch {
-		case errors.Is(err, errInvalidRow):
-			r.skipRow(err)
-		case err != nil:
+// storeDump decodes each batch of dump while PostgreSQL stores the preceding one.
+func storeDump(tx *gorm.DB, dump io.Reader, onProgress func(ImportSummary)) (ImportSummary, error) {
+	var upserts errgroup.Group
+	summary, err := readBatches(dump, func(batch []feature, progress ImportSummary) error {
+		if err := upserts.Wait(); err != nil {
 			return err
-		default:
-			r.addRow(row)
 		}
-		if len(r.batch) == importBatchSize {
-			if err := r.flushBatch(tx); err != nil {
-				return err
+		upserts.Go(func() error { return upsertFeatures(tx, batch) })
+		if onProgress != nil {
+			onProgress(progress)
+		}
+		return nil
+	})
+	return summary, cmp.Or(upserts.Wait(), err)
+}
+
+// readBatches calls handleBatch with up to importBatchSize features of dump at a time.
+func readBatches(dump io.Reader, handleBatch func([]feature, ImportSummary) error) (ImportSummary, error) {
+	var summary ImportSummary
+	// One upsert cannot affect a row twice.
+	featuresByID := map[int64]feature{}
+	for row, err := range decodeGeoNames(dump) {
+		switch kind, isSearchable := classifyRow(row); {
+		case errors.Is(err, errInvalidRow):
+			summary.SkippedCount++
+			summary.FirstSkipReason = cmp.Or(summary.FirstSkipReason, err.Error())
+		case err != nil:
+			return summary, err
+		case !isSearchable:
+			summary.IgnoredCount++
+		default:
+			if len(featuresByID) == importBatchSize {
+				if err := handleBatch(slices.Collect(maps.Values(featuresByID)), summary); err != nil {
+					return summary, err
+				}
+				clear(featuresByID)
 			}
+			featuresByID[row.id] = newFeature(row, kind)
+			summary.ImportedCount++
 		}
 	}
 	switch {
-	case r.summary.ImportedCount > 0:
-		return r.flushBatch(tx)
-	case r.summary.SkippedCount > 0:
-		return fmt.Errorf("%w: %s", ErrNoPlaces, r.summary.FirstSkipReason)
+	case summary.ImportedCount > 0:
+		return summary, handleBatch(slices.Collect(maps.Values(featuresByID)), summary)
+	case summary.SkippedCount > 0:
+		return summary, fmt.Errorf("%w: %s", ErrNoPlaces, summary.FirstSkipReason)
 	default:
-		return ErrNoPlaces
+		return summary, ErrNoPlaces
 	}
 }
 
-func (r *importRun) skipRow(reason error) {
-	if r.summary.SkippedCount == 0 {
-		r.summary.FirstSkipReason = reason.Error()
-	}
-	r.summary.SkippedCount++
-}
-
-func (r *importRun) addRow(row geoNamesRow) {
-	kind, isSearchable := classifyRow(row)
-	if !isSearchable {
-		r.summary.IgnoredCount++
-		return
-	}
-	r.batch[row.id] = newFeature(row, kind)
-	r.summary.ImportedCount++
-}
-
-func (r *importRun) flushBatch(tx *gorm.DB) error {
-	if len(r.batch) == 0 {
-		return nil
-	}
-	features := slices.Collect(maps.Values(r.batch))
+func upsertFeatures(tx *gorm.DB, features []feature) error {
 	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(features).Error; err != nil {
 		return fmt.Errorf("store features: %w", err)
-	}
-	clear(r.batch)
-	if r.onProgress != nil {
-		r.onProgress(r.summary)
-	}
-	return nil
-}
-
-func refreshPlaces(tx *gorm.DB) error {
-	for _, statement := range refreshStatements {
-		if err := tx.Exec(statement).Error; err != nil {
-			return fmt.Errorf("execute %q: %w", statement, err)
-		}
 	}
 	return nil
 }

@@ -11,19 +11,16 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+
+	"zonebell/server/internal/database/databasetest"
 )
 
-func isStoreEmpty(t *testing.T, store *Store) bool {
+func countFeatures(t *testing.T, store *Store) int64 {
 	t.Helper()
-	isEmpty, err := store.IsEmpty(t.Context())
-	require.NoError(t, err)
-	return isEmpty
-}
-
-func TestStoreIsNotEmptyAfterImport(t *testing.T) {
-	store := newStoreWithDump(t, buildLine(nil))
-
-	assert.False(t, isStoreEmpty(t, store))
+	var featureCount int64
+	require.NoError(t, store.db.Model(&feature{}).Count(&featureCount).Error)
+	return featureCount
 }
 
 func TestImportCountsImportedIgnoredAndSkippedRows(t *testing.T) {
@@ -120,7 +117,7 @@ func TestCanceledImportStoresNothing(t *testing.T) {
 	_, err := store.Import(ctx, strings.NewReader(buildTownLines(importBatchSize+1)), func(ImportSummary) { cancel() })
 
 	require.Error(t, err)
-	assert.True(t, isStoreEmpty(t, store))
+	assert.Zero(t, countFeatures(t, store))
 }
 
 func TestImportStoresNothingAfterReadError(t *testing.T) {
@@ -131,7 +128,37 @@ func TestImportStoresNothingAfterReadError(t *testing.T) {
 	_, err := store.Import(t.Context(), dump, nil)
 
 	require.ErrorIs(t, err, readErr)
-	assert.True(t, isStoreEmpty(t, store))
+	assert.Zero(t, countFeatures(t, store))
+}
+
+func TestImportReturnsErrorOfLastBatch(t *testing.T) {
+	store := newEmptyStore(t)
+	require.NoError(t, store.db.Exec("ALTER TABLE features ADD CHECK (false)").Error)
+
+	_, err := store.Import(t.Context(), strings.NewReader(buildLine(nil)), nil)
+
+	assert.ErrorContains(t, err, "store features")
+}
+
+func TestSearchThatWaitsForRebuildReadsNewTables(t *testing.T) {
+	store := newStoreWithDump(t, buildLine(nil))
+	tx := store.db.Begin()
+	defer tx.Rollback()
+	// This search leaves a prepared statement that refers to the previous table.
+	expected := searchPlaces(t, store, Query{Text: "paris"})
+	require.NoError(t, tx.Exec("CALL rebuild_places()").Error)
+	var places []Place
+	var search errgroup.Group
+	search.Go(func() (err error) {
+		places, err = store.Search(t.Context(), Query{Text: "paris"})
+		return err
+	})
+	databasetest.WaitForBlockedStatement(t, store.db)
+
+	require.NoError(t, tx.Commit().Error)
+
+	require.NoError(t, search.Wait())
+	assert.Equal(t, expected, places)
 }
 
 func TestConcurrentImportsOfSameRowsSucceed(t *testing.T) {

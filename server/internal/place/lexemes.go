@@ -50,9 +50,9 @@ func formatLexemes(space namespace, tokens []string) []string {
 	return lexemes
 }
 
-// formatVector returns the tsvector literal of lexemes.
+// formatVector returns the tsvector literal of lexemes. PostgreSQL sorts and deduplicates it.
 func formatVector(lexemes []string) string {
-	return strings.Join(slices.Compact(slices.Sorted(slices.Values(lexemes))), " ")
+	return strings.Join(lexemes, " ")
 }
 
 func listNameLexemes(name string) []string {

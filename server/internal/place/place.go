@@ -2,8 +2,6 @@
 package place
 
 import (
-	"context"
-	"fmt"
 	"math"
 
 	"github.com/google/uuid"
@@ -48,14 +46,4 @@ type Store struct {
 // NewStore returns a Store on the migrated database db.
 func NewStore(db *gorm.DB) *Store {
 	return &Store{db: db}
-}
-
-// IsEmpty reports whether no import has completed.
-func (s *Store) IsEmpty(ctx context.Context) (bool, error) {
-	var isEmpty bool
-	err := s.db.WithContext(ctx).Raw("SELECT NOT EXISTS (SELECT FROM features)").Scan(&isEmpty).Error
-	if err != nil {
-		return false, fmt.Errorf("check for imported places: %w", err)
-	}
-	return isEmpty, nil
 }

@@ -7,8 +7,8 @@ import (
 	"unicode/utf8"
 )
 
-// MaxQueryLength is the maximum length of Query.Text in code points.
-const MaxQueryLength = 200
+// maxQueryLength is the maximum length of Query.Text in code points.
+const maxQueryLength = 200
 
 // ErrInvalidQuery means that the text of a query is blank or too long, or that its coordinates are
 // out of range. The error message never contains the text or the coordinates.
@@ -26,8 +26,8 @@ type Query struct {
 }
 
 func (q Query) validate() error {
-	if length := utf8.RuneCountInString(q.Text); length > MaxQueryLength {
-		return fmt.Errorf("%w: text has %d characters, expected at most %d", ErrInvalidQuery, length, MaxQueryLength)
+	if length := utf8.RuneCountInString(q.Text); length > maxQueryLength {
+		return fmt.Errorf("%w: text has %d characters, expected at most %d", ErrInvalidQuery, length, maxQueryLength)
 	}
 	if strings.TrimSpace(q.Text) == "" {
 		return fmt.Errorf("%w: text is blank", ErrInvalidQuery)

@@ -14,7 +14,7 @@ const (
 	maxCandidateCount = 2 * maxResultCount
 )
 
-// candidate is a row of the places view that matches a query.
+// candidate is a row of the places table that matches a query.
 type candidate struct {
 	GeonameID   int64
 	Name        string

@@ -128,9 +128,9 @@ func TestSearchReturnsEmptySliceWithoutMatch(t *testing.T) {
 		"unknown name":                  "xqzzyvw",
 		"wildcard":                      "%",
 		"emoji":                         "🗼",
-		"longest token":                 strings.Repeat("a", MaxQueryLength),
-		"most tokens":                   strings.Repeat("a ", MaxQueryLength/2),
-		"text that normalization grows": strings.Repeat("㌖", MaxQueryLength),
+		"longest token":                 strings.Repeat("a", maxQueryLength),
+		"most tokens":                   strings.Repeat("a ", maxQueryLength/2),
+		"text that normalization grows": strings.Repeat("㌖", maxQueryLength),
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, []Place{}, searchPlaces(t, store, Query{Text: text}))
@@ -150,6 +150,18 @@ func TestSearchRanksCorrectedCapitalAboveAccidentalPrefixMatch(t *testing.T) {
 	labels := searchLabels(t, store, Query{Text: "bierut"})
 
 	assert.Equal(t, []string{"Beirut: Lebanon", "Bierutów: Poland"}, labels)
+}
+
+func TestSearchPrefersTypedAbbreviationAmongSimilarPlaces(t *testing.T) {
+	abbreviated := buildLine(columnValues{columnID: "1", columnName: "St. Louis", columnPopulation: "300000"})
+	spelledOut := buildLine(columnValues{
+		columnID: "2", columnName: "Saint-Louis", columnCountryCode: "SN", columnPopulation: "400000",
+	})
+	store := newStoreWithDump(t, abbreviated+spelledOut)
+
+	labels := searchLabels(t, store, Query{Text: "st louis"})
+
+	assert.Equal(t, []string{"St. Louis: United States", "Saint-Louis: Senegal"}, labels)
 }
 
 func TestSearchOmitsRegionNamedAfterItsDominantCity(t *testing.T) {
@@ -186,7 +198,7 @@ func TestSearchRejectsInvalidQuery(t *testing.T) {
 	for name, query := range map[string]Query{
 		"empty text":            {Text: ""},
 		"blank text":            {Text: " \t\u3000"},
-		"overlong text":         {Text: strings.Repeat("a", MaxQueryLength+1)},
+		"overlong text":         {Text: strings.Repeat("a", maxQueryLength+1)},
 		"latitude out of range": {Text: "paris", Near: &Coordinates{Lat: 91}},
 		"NaN longitude":         {Text: "paris", Near: &Coordinates{Lon: math.NaN()}},
 	} {

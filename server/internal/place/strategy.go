@@ -20,6 +20,7 @@ const (
 	primaryNamePrefixBonus   = 2.0
 	primaryNameWordsBonus    = 1.3
 	alternateNamePrefixBonus = 0.5
+	sameAbbreviationBonus    = 0.3
 	lowercaseCodeBonus       = 1.0
 	uppercaseCodeBonus       = 5.0
 	typoPenalty              = 4.5
@@ -29,7 +30,7 @@ const (
 	proximityRadiusKm = 250.0
 )
 
-// strategy is one way to match a query: a filter on the places view and a bonus for each match.
+// strategy is one way to match a query: a filter on the places table and a bonus for each match.
 type strategy struct {
 	filter clause.Expr
 	bonus  clause.Expr
@@ -44,14 +45,24 @@ func buildLiteralStrategy(text string, tokens []string) strategy {
 	}
 	return strategy{
 		filter: buildLiteralFilter(tokens),
-		bonus: gorm.Expr("coalesce(?, ?, ?, ?, ?, 0) + coalesce(?, 0)",
+		bonus: gorm.Expr("coalesce(?, ?, ?, ?, ?, 0) + coalesce(?, 0) + coalesce(?, 0)",
 			buildMatchBonus("name_lexemes", exactName, exactPrimaryNameBonus),
 			buildMatchBonus("lexemes", exactName, exactAlternateNameBonus),
 			buildMatchBonus("name_lexemes", namePrefix, primaryNamePrefixBonus),
 			buildMatchBonus("name_lexemes", buildAllWordsQuery(tokens, matchAsTyped), primaryNameWordsBonus),
 			buildMatchBonus("lexemes", namePrefix, alternateNamePrefixBonus),
-			buildMatchBonus("lexemes", formatLexeme(codeNamespace, strings.Join(tokens, "")), codeBonus)),
+			buildMatchBonus("lexemes", formatLexeme(codeNamespace, strings.Join(tokens, "")), codeBonus),
+			buildAbbreviationBonus(tokens)),
 	}
+}
+
+// buildAbbreviationBonus favors a primary name that has the same abbreviation as tokens: "St. Louis"
+// over "Saint-Louis" for "st louis".
+func buildAbbreviationBonus(tokens []string) clause.Expr {
+	if hasAbbreviation := len(listSpellings(tokens)) > 1; !hasAbbreviation {
+		return gorm.Expr("0")
+	}
+	return buildMatchBonus("name_lexemes", formatLexeme(nameNamespace, strings.Join(tokens, ""))+prefixSuffix, sameAbbreviationBonus)
 }
 
 // buildLiteralFilter avoids reading every index entry of an unselective prefix.
@@ -100,7 +111,7 @@ func buildSimilarityStrategy(tokens []string) strategy {
 }
 
 // buildLexemeFilter hides tsquery from the planner in a subquery. The planner overestimates the
-// matches of a long disjunction and would scan the whole view.
+// matches of a long disjunction and would scan the whole table.
 func buildLexemeFilter(tsquery string) clause.Expr {
 	return gorm.Expr("lexemes @@ (SELECT CAST(? AS tsquery))", tsquery)
 }

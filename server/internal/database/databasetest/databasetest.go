@@ -4,6 +4,7 @@ package databasetest
 import (
 	"context"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -11,6 +12,10 @@ import (
 	"zonebell/server/internal/database"
 	"zonebell/server/internal/database/databaseadmin"
 )
+
+// databaseSemaphore limits the tests of a package that hold a pool at once. With one parallel test
+// per core, a large machine would exceed PostgreSQL's default of 100 connections.
+var databaseSemaphore = make(chan struct{}, 4)
 
 // New returns a connection pool for a new, migrated database that is dropped when the test ends.
 func New(t testing.TB) *gorm.DB {
@@ -22,6 +27,8 @@ func New(t testing.TB) *gorm.DB {
 // NewWithURL is like New and also returns the URL of the database.
 func NewWithURL(t testing.TB) (*gorm.DB, string) {
 	t.Helper()
+	databaseSemaphore <- struct{}{}
+	t.Cleanup(func() { <-databaseSemaphore })
 	databaseURL := CreateEmpty(t)
 	db := Open(t, databaseURL)
 	require.NoError(t, database.Migrate(t.Context(), db))
@@ -46,4 +53,14 @@ func Open(t testing.TB, databaseURL string) *gorm.DB {
 	require.NoError(t, err)
 	t.Cleanup(func() { database.Close(db) })
 	return db
+}
+
+// WaitForBlockedStatement returns when a statement in the database of db waits for a lock.
+func WaitForBlockedStatement(t testing.TB, db *gorm.DB) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		var blockedCount int64
+		db.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&blockedCount)
+		return blockedCount > 0
+	}, time.Minute, 10*time.Millisecond)
 }
