@@ -8,7 +8,6 @@ import (
 	"strings"
 	"syscall"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -17,11 +16,6 @@ import (
 	"zonebell/server/internal/apitest"
 	"zonebell/server/internal/database/databaseadmin"
 	"zonebell/server/internal/database/databasetest"
-)
-
-const (
-	waitTimeout  = 15 * time.Second
-	pollInterval = 20 * time.Millisecond
 )
 
 var executable string
@@ -102,7 +96,7 @@ func TestImportsPlacesInBackground(t *testing.T) {
 		response, err := client.SendRequest(http.MethodGet, "/places/search?q=valencia", nil)
 		require.NoError(t, err)
 		assert.Contains(t, string(response.Body), "Valencia")
-	}, waitTimeout, pollInterval)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 }
 
 func TestPreflightAllowsOnlyLoopbackOrigins(t *testing.T) {

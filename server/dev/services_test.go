@@ -46,7 +46,7 @@ func TestDeletesBackupFileWithoutRedis(t *testing.T) {
 	_, err = client.SendRequest(http.MethodDelete, backupPath, nil)
 
 	require.NoError(t, err)
-	assert.EventuallyWithT(t, func(t *assert.CollectT) { assert.NoFileExists(t, filePaths[0]) }, waitTimeout, pollInterval)
+	assert.EventuallyWithT(t, func(t *assert.CollectT) { assert.NoFileExists(t, filePaths[0]) }, apitest.WaitTimeout, apitest.PollInterval)
 }
 
 func TestPrintsFeedbackInsteadOfMailingIt(t *testing.T) {
@@ -63,7 +63,7 @@ func TestPrintsFeedbackInsteadOfMailingIt(t *testing.T) {
 		log, err := os.ReadFile(logFile.Name())
 		require.NoError(t, err)
 		assert.Contains(t, string(log), `Feedback mail: "Hello\n"`)
-	}, waitTimeout, pollInterval)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 }
 
 func TestWithoutServicesFlagDisablesFeedback(t *testing.T) {

@@ -22,8 +22,6 @@ const (
 	faultCount      = 3
 	writerCount     = 4
 	recordsPerBatch = 25
-	waitTimeout     = 30 * time.Second
-	retryInterval   = 5 * time.Millisecond
 )
 
 var executable string
@@ -100,7 +98,7 @@ func (d *deployment) pushDuringFault(injectFault func(*deployment)) []pushAttemp
 		go pushBatch()
 	}
 	var attempts []pushAttempt
-	deadline := time.Now().Add(waitTimeout)
+	deadline := time.Now().Add(apitest.WaitTimeout)
 	for acknowledgedCount := 0; acknowledgedCount < 2*writerCount; {
 		require.True(d.t, time.Now().Before(deadline), "the server acknowledges no pushes")
 		attempt := <-results
@@ -125,11 +123,11 @@ func retryUntilSuccess[Argument, Result any](t *testing.T, sendRequest func(Argu
 		var err error
 		result, err = sendRequest(argument)
 		assert.NoError(t, err)
-	}, waitTimeout, retryInterval)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 	return result
 }
 
-func countStored(occurrences []apitest.Record, storedByID map[string]apitest.Record) int {
+func countStoredRecords(occurrences []apitest.Record, storedByID map[string]apitest.Record) int {
 	storedCount := 0
 	for id := range apitest.IndexByID(occurrences) {
 		if storedByID[id] != nil {
@@ -145,24 +143,28 @@ var faults = map[string]func(*deployment){
 	"terminated database connections": (*deployment).terminateDatabaseConnections,
 }
 
-func TestFaultLosesNoAcknowledgedPushAndStoresNoPartialOne(t *testing.T) {
+func TestPushDuringFault(t *testing.T) {
 	for name, injectFault := range faults {
 		t.Run(name, func(t *testing.T) {
 			deployment := startDeployment(t)
-
 			var attempts []pushAttempt
 			for range faultCount {
 				attempts = append(attempts, deployment.pushDuringFault(injectFault)...)
 			}
-
 			storedByID := apitest.IndexByID(retryUntilSuccess(t, deployment.client.PullAllPages, "").Occurrences)
-			for _, attempt := range attempts {
-				allowedCounts := []int{recordsPerBatch}
-				if attempt.err != nil {
-					allowedCounts = append(allowedCounts, 0)
+
+			t.Run("is durable if acknowledged", func(t *testing.T) {
+				for _, attempt := range attempts {
+					if attempt.err == nil {
+						assert.Equal(t, recordsPerBatch, countStoredRecords(attempt.occurrences, storedByID))
+					}
 				}
-				assert.Contains(t, allowedCounts, countStored(attempt.occurrences, storedByID))
-			}
+			})
+			t.Run("is atomic", func(t *testing.T) {
+				for _, attempt := range attempts {
+					assert.Contains(t, []int{0, recordsPerBatch}, countStoredRecords(attempt.occurrences, storedByID))
+				}
+			})
 		})
 	}
 }
@@ -192,7 +194,7 @@ func TestReaderReceivesEachRecordOnceWhenPushesAreRetriedAfterFault(t *testing.T
 
 func waitForEvent(t *testing.T, connection *websocket.Conn, description string) {
 	t.Helper()
-	require.NoError(t, connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(apitest.WaitTimeout)))
 	_, _, err := connection.ReadMessage()
 	require.NoError(t, err, "expected an event %s", description)
 }

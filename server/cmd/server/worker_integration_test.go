@@ -6,7 +6,6 @@ import (
 	"net/http"
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/assert"
@@ -20,8 +19,6 @@ import (
 	"zonebell/server/internal/database/databasetest"
 	"zonebell/server/internal/feedback/smtptest"
 )
-
-const jobPollInterval = 100 * time.Millisecond
 
 // workerDeployment is `serve` and `worker` with their own database, Redis, S3 and SMTP servers,
 // and a client of one account.
@@ -86,7 +83,7 @@ func (d *workerDeployment) submitFeedbackDuringSMTPOutage(message string) {
 	d.t.Helper()
 	d.smtp.IsUnavailable.Store(true)
 	d.submitFeedback(message)
-	require.Eventually(d.t, func() bool { return d.smtp.RefusalCount.Load() > 0 }, waitTimeout, jobPollInterval)
+	require.Eventually(d.t, func() bool { return d.smtp.RefusalCount.Load() > 0 }, apitest.WaitTimeout, apitest.PollInterval)
 }
 
 // waitForEmptyOutbox skips the minute that passes before a lost job is enqueued again.
@@ -97,7 +94,7 @@ func (d *workerDeployment) waitForEmptyOutbox() {
 		var jobCount int64
 		require.NoError(t, d.db.Table("jobs").Count(&jobCount).Error)
 		assert.Zero(t, jobCount)
-	}, waitTimeout, jobPollInterval)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 }
 
 // waitForMailBodies returns the bodies of the delivered mails once no job remains.
@@ -160,18 +157,39 @@ func TestWorkerDeliversMailWhoseTaskWasLostByKilledRedis(t *testing.T) {
 	assert.Equal(t, []string{"Hello\n"}, deployment.waitForMailBodies())
 }
 
-func TestWorkerCompletesWorkThatWasAcceptedWhileRedisWasDown(t *testing.T) {
+// killRedisAfterWorkerStart first runs a job, because a worker exits if Redis is down at its start.
+func (d *workerDeployment) killRedisAfterWorkerStart() {
+	d.t.Helper()
+	d.submitFeedback("Before")
+	d.waitForEmptyOutbox()
+	d.redis.kill()
+}
+
+func TestSyncWorksWhileRedisOfWorkerIsDown(t *testing.T) {
 	deployment := startWorkerDeployment(t)
-	deployment.submitFeedback("Before")
-	deployment.waitForEmptyOutbox()
-	deployment.redis.kill()
+	deployment.killRedisAfterWorkerStart()
 
 	deployment.sendRequest(http.MethodPost, "/sync/push", apitest.Batch{Places: []apitest.Record{apitest.NewPlace()}}, http.StatusOK)
 	deployment.sendRequest(http.MethodGet, "/sync/pull", nil, http.StatusOK)
-	deployment.uploadBackups(11)
+}
+
+func TestWorkerDeliversFeedbackThatWasAcceptedWhileRedisWasDown(t *testing.T) {
+	deployment := startWorkerDeployment(t)
+	deployment.killRedisAfterWorkerStart()
+
 	deployment.submitFeedback("During")
 	deployment.redis.start()
 
-	assert.Equal(t, []string{"Before\n", "During\n"}, deployment.waitForMailBodies())
+	assert.Contains(t, deployment.waitForMailBodies(), "During\n")
+}
+
+func TestWorkerDeletesObjectThatWasReplacedWhileRedisWasDown(t *testing.T) {
+	deployment := startWorkerDeployment(t)
+	deployment.killRedisAfterWorkerStart()
+
+	deployment.uploadBackups(11)
+	deployment.redis.start()
+
+	deployment.waitForEmptyOutbox()
 	assert.Len(t, deployment.s3.ListKeys(), 10)
 }

@@ -17,8 +17,10 @@ import (
 const SigningKey = "zonebell-test-signing-key-not-a-secret"
 
 const (
-	startupTimeout      = 30 * time.Second
-	startupPollInterval = 10 * time.Millisecond
+	// WaitTimeout elapses only in a failing test, so it is long enough for an overloaded machine.
+	WaitTimeout = time.Minute
+	// PollInterval is the time between two checks of an awaited condition.
+	PollInterval = 20 * time.Millisecond
 )
 
 // Process is a running `server serve`.
@@ -86,13 +88,13 @@ func StartServer(executable string, environment []string) (*Process, error) {
 	}
 
 	process := &Process{command: command}
-	for deadline := time.Now().Add(startupTimeout); time.Now().Before(deadline); time.Sleep(startupPollInterval) {
+	for deadline := time.Now().Add(WaitTimeout); time.Now().Before(deadline); time.Sleep(PollInterval) {
 		if process.readAddresses(logFile.Name()) == nil {
 			return process, nil
 		}
 	}
 	process.Kill()
-	return nil, fmt.Errorf("the server did not listen within %s", startupTimeout)
+	return nil, fmt.Errorf("the server did not listen within %s", WaitTimeout)
 }
 
 // readAddresses decodes the log up to its "listening" entry, which contains the addresses.

@@ -52,13 +52,20 @@ func TestPartialSettingsNameMissingVariable(t *testing.T) {
 			environment := newCompleteEnvironment()
 			delete(environment, name)
 
-			_, serverError := config.Load(environment)
-			_, workerError := config.LoadWorker(environment)
+			_, err := config.Load(environment)
 
-			assert.ErrorContains(t, serverError, "also requires "+name)
-			assert.ErrorContains(t, workerError, name)
+			assert.ErrorContains(t, err, "also requires "+name)
 		})
 	}
+}
+
+func TestLoadWorkerRejectsPartialSettings(t *testing.T) {
+	environment := newCompleteEnvironment()
+	delete(environment, "S3_BUCKET")
+
+	_, err := config.LoadWorker(environment)
+
+	assert.EqualError(t, err, "S3_ENDPOINT also requires S3_BUCKET")
 }
 
 func TestOptionalMailVariableAloneIsPartialSetting(t *testing.T) {

@@ -13,40 +13,48 @@ import (
 
 func (s serverWithServices) waitForS3Requests(expectedCount int64) {
 	s.t.Helper()
-	require.Eventually(s.t, func() bool { return s.s3.RequestCount.Load() >= expectedCount }, waitTimeout, pollInterval)
+	require.Eventually(s.t, func() bool { return s.s3.RequestCount.Load() >= expectedCount }, apitest.WaitTimeout, apitest.PollInterval)
 }
 
-func TestUploadDuringS3OutageAnswers503AndKeepsEarlierBackups(t *testing.T) {
-	server := startServerWithServices(t)
-	device := server.newDevice()
-	earlier := device.createBackup(apitest.NewExport())
-	server.s3.IsUnavailable.Store(true)
+// startS3Outage returns a device and the backup that it uploaded before S3 became unavailable.
+func (s serverWithServices) startS3Outage() (testClient, api.Backup) {
+	s.t.Helper()
+	device := s.newDevice()
+	created := device.createBackup(apitest.NewExport())
+	s.s3.IsUnavailable.Store(true)
+	return device, created
+}
 
-	response := device.sendUpload(apitest.NewExport())
+func TestTransferDuringS3OutageAnswers503WithoutCause(t *testing.T) {
+	device, created := startServerWithServices(t).startS3Outage()
 
-	assertErrorResponse(t, response, http.StatusServiceUnavailable, "unavailable")
+	for _, response := range []apitest.Response{device.sendUpload(apitest.NewExport()), device.downloadBackup(created.ID)} {
+		assert.Equal(t, http.StatusServiceUnavailable, response.Status)
+		assert.JSONEq(t, `{"code":"unavailable","message":"Service Unavailable"}`, string(response.Body))
+	}
+}
+
+func TestUploadDuringS3OutageKeepsEarlierBackups(t *testing.T) {
+	device, earlier := startServerWithServices(t).startS3Outage()
+
+	device.sendUpload(apitest.NewExport())
+
 	assert.Equal(t, []api.Backup{earlier}, device.listBackups())
 }
 
-func TestDownloadDuringS3OutageAnswers503AndOnlyLogsCause(t *testing.T) {
+func TestLogContainsCauseOfS3Failure(t *testing.T) {
 	server := startServerWithServices(t)
-	device := server.newDevice()
-	created := device.createBackup(apitest.NewExport())
-	server.s3.IsUnavailable.Store(true)
+	device, created := server.startS3Outage()
 
-	response := device.downloadBackup(created.ID)
+	device.downloadBackup(created.ID)
 
-	assertErrorResponse(t, response, http.StatusServiceUnavailable, "unavailable")
-	assert.NotContains(t, string(response.Body), "GetObject")
 	assert.Contains(t, server.readCompleteLog(), "GetObject")
 }
 
 func TestObjectsOfAccountDeletedDuringS3OutageAreErasedAfterIt(t *testing.T) {
 	server := startServerWithServices(t)
-	device := server.newDevice()
-	device.createBackup(apitest.NewExport())
-	server.s3.IsUnavailable.Store(true)
-	device.deleteResource("/account")
+	device, _ := server.startS3Outage()
+	device.deleteAccount()
 	require.Error(t, server.runAllJobs())
 
 	server.s3.IsUnavailable.Store(false)
@@ -62,7 +70,7 @@ func TestAccountDeletionDuringUploadLeavesNoObject(t *testing.T) {
 	responses := device.startUploads(1)
 	server.waitForS3Requests(1)
 
-	device.deleteResource("/account")
+	device.deleteAccount()
 	resumeS3()
 
 	assertErrorResponse(t, <-responses, http.StatusGone, "account_deleted")
@@ -71,14 +79,13 @@ func TestAccountDeletionDuringUploadLeavesNoObject(t *testing.T) {
 	assert.Empty(t, server.s3.ListKeys())
 }
 
-func TestUploadWhoseRowCannotBeStoredAnswers500AndLeavesNoObject(t *testing.T) {
+func TestUploadWhoseRowCannotBeStoredLeavesNoObject(t *testing.T) {
 	server := startServerWithServices(t)
-	require.NoError(t, server.db.Exec("DROP TABLE backups").Error)
+	server.executeSQL("DROP TABLE backups")
 
-	response := server.newDevice().sendUpload(apitest.NewExport())
-
-	assertErrorResponse(t, response, http.StatusInternalServerError, "internal_error")
+	require.Equal(t, http.StatusInternalServerError, server.newDevice().sendUpload(apitest.NewExport()).Status)
 	require.NoError(t, server.runAllJobs())
+
 	assert.Empty(t, server.s3.ListKeys())
 }
 

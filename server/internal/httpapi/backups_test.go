@@ -55,9 +55,9 @@ func (c testClient) downloadBackup(backupID uuid.UUID) apitest.Response {
 	return c.send(http.MethodGet, buildBackupPath(backupID), nil)
 }
 
-func (c testClient) deleteResource(path string) {
+func (c testClient) deleteBackup(backupID uuid.UUID) apitest.Response {
 	c.t.Helper()
-	require.Equal(c.t, http.StatusNoContent, c.send(http.MethodDelete, path, nil).Status)
+	return c.send(http.MethodDelete, buildBackupPath(backupID), nil)
 }
 
 func TestUploadReportsDateSizeAndRecordCounts(t *testing.T) {
@@ -126,15 +126,23 @@ func TestConcurrentUploadsLeaveTenBackupsWithTheirObjects(t *testing.T) {
 	}
 }
 
-func TestDeleteRemovesOnlyThatBackupAndItsObject(t *testing.T) {
+func TestDeleteRemovesOnlyThatBackupFromList(t *testing.T) {
+	device := startServerWithServices(t).newDevice()
+	deleted, retained := device.createBackup(apitest.NewExport()), device.createBackup(apitest.NewExport())
+
+	require.Equal(t, http.StatusNoContent, device.deleteBackup(deleted.ID).Status)
+
+	assert.Equal(t, []api.Backup{retained}, device.listBackups())
+}
+
+func TestDeleteErasesOnlyObjectOfThatBackup(t *testing.T) {
 	server := startServerWithServices(t)
 	device := server.newDevice()
 	deleted, retained := device.createBackup(apitest.NewExport()), device.createBackup(apitest.NewExport())
 
-	device.deleteResource(buildBackupPath(deleted.ID))
+	device.deleteBackup(deleted.ID)
 	require.NoError(t, server.runAllJobs())
 
-	assert.Equal(t, []api.Backup{retained}, device.listBackups())
 	require.Len(t, server.s3.ListKeys(), 1)
 	assert.Contains(t, server.s3.ListKeys()[0], retained.ID.String())
 }
@@ -154,31 +162,44 @@ func TestMalformedBackupIDAnswers400(t *testing.T) {
 	assertErrorResponse(t, response, http.StatusBadRequest, "invalid_request")
 }
 
-func TestAccountCannotListReadOrDeleteBackupOfAnother(t *testing.T) {
+func TestListOmitsBackupOfAnotherAccount(t *testing.T) {
 	server := startServerWithServices(t)
-	owner, other := server.newDevice(), server.newDevice()
-	created := owner.createBackup(apitest.NewExport())
+	server.newDevice().createBackup(apitest.NewExport())
 
-	assert.Empty(t, other.listBackups())
-	assertErrorResponse(t, other.downloadBackup(created.ID), http.StatusNotFound, "not_found")
-	assertErrorResponse(t, other.send(http.MethodDelete, buildBackupPath(created.ID), nil), http.StatusNotFound, "not_found")
-
-	require.NoError(t, server.runAllJobs())
-	assert.Equal(t, http.StatusOK, owner.downloadBackup(created.ID).Status)
+	assert.Empty(t, server.newDevice().listBackups())
 }
 
-func TestRetentionAndAccountDeletionKeepBackupOfAnotherAccount(t *testing.T) {
+func TestBackupOfAnotherAccountAnswers404(t *testing.T) {
 	server := startServerWithServices(t)
-	owner, other := server.newDevice(), server.newDevice()
-	created := owner.createBackup(apitest.NewExport())
+	created := server.newDevice().createBackup(apitest.NewExport())
+	other := server.newDevice()
 
-	for range 11 {
-		other.createBackup(apitest.NewExport())
+	for _, method := range []string{http.MethodGet, http.MethodDelete} {
+		assertErrorResponse(t, other.send(method, buildBackupPath(created.ID), nil), http.StatusNotFound, "not_found")
 	}
-	other.deleteResource("/account")
-	require.NoError(t, server.runAllJobs())
+}
 
-	assert.Equal(t, http.StatusOK, owner.downloadBackup(created.ID).Status)
+func TestBackupSurvivesActionOfAnotherAccount(t *testing.T) {
+	for name, runAction := range map[string]func(other testClient, backupID uuid.UUID){
+		"backup deletion":  func(other testClient, backupID uuid.UUID) { other.deleteBackup(backupID) },
+		"account deletion": func(other testClient, _ uuid.UUID) { other.deleteAccount() },
+		"eleven uploads": func(other testClient, _ uuid.UUID) {
+			for range 11 {
+				other.createBackup(apitest.NewExport())
+			}
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			server := startServerWithServices(t)
+			owner := server.newDevice()
+			created := owner.createBackup(apitest.NewExport())
+
+			runAction(server.newDevice(), created.ID)
+			require.NoError(t, server.runAllJobs())
+
+			assert.Equal(t, http.StatusOK, owner.downloadBackup(created.ID).Status)
+		})
+	}
 }
 
 func TestAccountDeletionErasesBackupsAndObjects(t *testing.T) {
@@ -187,7 +208,7 @@ func TestAccountDeletionErasesBackupsAndObjects(t *testing.T) {
 	device.createBackup(apitest.NewExport())
 	device.createBackup(apitest.NewExport())
 
-	device.deleteResource("/account")
+	device.deleteAccount()
 	require.NoError(t, server.runAllJobs())
 
 	assert.Zero(t, server.countRows("backups"))
@@ -196,7 +217,7 @@ func TestAccountDeletionErasesBackupsAndObjects(t *testing.T) {
 
 func TestBackupOperationsOfDeletedAccountAnswer410(t *testing.T) {
 	device := startServerWithServices(t).newDevice()
-	device.deleteResource("/account")
+	device.deleteAccount()
 
 	for _, operation := range backupOperations {
 		assertErrorResponse(t, device.send(operation.method, operation.path, nil), http.StatusGone, "account_deleted")

@@ -15,14 +15,12 @@ import (
 	"zonebell/server/internal/database/databasetest"
 )
 
-const noEventTimeout = 500 * time.Millisecond
-
 func (c testClient) dialEvents() *websocket.Conn {
 	c.t.Helper()
 	connection, err := c.DialEvents()
 	require.NoError(c.t, err)
 	c.t.Cleanup(func() { connection.Close() })
-	require.NoError(c.t, connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(c.t, connection.SetReadDeadline(time.Now().Add(apitest.WaitTimeout)))
 	return connection
 }
 
@@ -41,13 +39,17 @@ func assertChangedEvent(t *testing.T, connection *websocket.Conn) {
 	assert.JSONEq(t, `{"type":"changed"}`, string(message))
 }
 
-func assertNoEvent(t *testing.T, connection *websocket.Conn) {
-	t.Helper()
-	require.NoError(t, connection.SetReadDeadline(time.Now().Add(noEventTimeout)))
-	_, _, err := connection.ReadMessage()
-	var netError net.Error
-	require.ErrorAs(t, err, &netError)
-	assert.True(t, netError.Timeout())
+// assertNoEvent fails if connection has an unread event. Notifications arrive in order, so the
+// event of a later push proves that the server has handled every earlier one.
+func (s *testServer) assertNoEvent(connection *websocket.Conn) {
+	s.t.Helper()
+	sentinel := s.newDevice()
+	sentinelConnection := sentinel.subscribe()
+	sentinel.pushReminders(apitest.NewReminder())
+	assertChangedEvent(s.t, sentinelConnection)
+
+	require.NoError(s.t, s.shutDown())
+	assert.Equal(s.t, websocket.CloseGoingAway, readCloseCode(s.t, connection))
 }
 
 func readCloseCode(t *testing.T, connection *websocket.Conn) int {
@@ -88,11 +90,12 @@ func TestPushDoesNotNotifyAnotherAccount(t *testing.T) {
 
 	server.newDevice().pushReminders(apitest.NewReminder())
 
-	assertNoEvent(t, connection)
+	server.assertNoEvent(connection)
 }
 
 func TestPushThatStoresNothingSendsNoEvent(t *testing.T) {
-	device := startServer(t).newDevice()
+	server := startServer(t)
+	device := server.newDevice()
 	reminder := apitest.NewReminder()
 	connection := device.subscribe()
 	device.pushReminders(reminder)
@@ -100,7 +103,7 @@ func TestPushThatStoresNothingSendsNoEvent(t *testing.T) {
 
 	device.pushReminders(reminder)
 
-	assertNoEvent(t, connection)
+	server.assertNoEvent(connection)
 }
 
 func TestAccountDeletionNotifiesConnectedDevice(t *testing.T) {
@@ -127,7 +130,10 @@ func TestWebSocketClosesWith4401WithoutToken(t *testing.T) {
 }
 
 func TestWebSocketClosesWith4401WhenTokenExpires(t *testing.T) {
-	connection := startServer(t, "TOKEN_LIFETIME=4s").newDevice().subscribe()
+	connection := startServer(t, "TOKEN_LIFETIME=3s").newDevice().dialEvents()
+	// This skips the event after authentication. If the token expired before it, the next read
+	// repeats the close error.
+	_, _, _ = connection.ReadMessage()
 
 	assert.Equal(t, 4401, readCloseCode(t, connection))
 }

@@ -106,13 +106,21 @@ func TestFeedbackIsRateLimited(t *testing.T) {
 	assertErrorResponse(t, response, http.StatusTooManyRequests, "rate_limited")
 }
 
-func TestFeedbackThatCannotBeStoredAnswers500AndIsNotLogged(t *testing.T) {
+func TestFeedbackThatCannotBeStoredAnswers500(t *testing.T) {
 	server := startServerWithServices(t)
-	require.NoError(t, server.db.Exec("ALTER TABLE jobs ADD CHECK (false)").Error)
+	server.executeSQL("ALTER TABLE jobs ADD CHECK (false)")
 
-	response := server.send(http.MethodPost, "/feedback", api.Feedback{Message: "private", ReplyAddress: "private@example.com"})
+	response := server.send(http.MethodPost, "/feedback", api.Feedback{Message: "Hello"})
 
 	assertErrorResponse(t, response, http.StatusInternalServerError, "internal_error")
+}
+
+func TestFeedbackThatCannotBeStoredIsNotLogged(t *testing.T) {
+	server := startServerWithServices(t)
+	server.executeSQL("ALTER TABLE jobs ADD CHECK (false)")
+
+	server.send(http.MethodPost, "/feedback", api.Feedback{Message: "private", ReplyAddress: "private@example.com"})
+
 	assert.NotContains(t, server.readCompleteLog(), "private")
 }
 
@@ -141,14 +149,4 @@ func TestSyncWorksDuringSMTPOutage(t *testing.T) {
 	device.pushReminders(reminder)
 
 	assert.Equal(t, []apitest.Record{reminder}, device.pull("").Reminders)
-}
-
-func TestMetricsReportLagOfOldestDueJob(t *testing.T) {
-	server := startServerWithServices(t)
-	server.waitForMetric("zonebell_job_lag_seconds 0\n")
-	server.submitFeedback(api.Feedback{Message: "Hello"})
-
-	require.NoError(t, server.db.Exec("UPDATE jobs SET due_at = now() - interval '1 hour'").Error)
-
-	assert.Regexp(t, `zonebell_job_lag_seconds 36\d\d\b`, server.waitForMetric("zonebell_job_lag_seconds"))
 }

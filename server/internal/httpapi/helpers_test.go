@@ -10,7 +10,6 @@ import (
 	"path/filepath"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -26,11 +25,6 @@ import (
 	"zonebell/server/internal/config"
 	"zonebell/server/internal/database/databasetest"
 	"zonebell/server/internal/httpapi"
-)
-
-const (
-	waitTimeout  = 15 * time.Second
-	pollInterval = 10 * time.Millisecond
 )
 
 // testServer is a server in this process, on a loopback port. Its embedded client has no token.
@@ -116,6 +110,11 @@ func (s *testServer) countRows(table string) int {
 	return int(rowCount)
 }
 
+func (s *testServer) executeSQL(statement string) {
+	s.t.Helper()
+	require.NoError(s.t, s.db.Exec(statement).Error)
+}
+
 // testClient fails the test on any error of apitest.Client.
 type testClient struct {
 	apitest.Client
@@ -173,7 +172,7 @@ func newValidatingClient(t *testing.T) *http.Client {
 	require.NoError(t, err)
 	router, err := gorillamux.NewRouter(document)
 	require.NoError(t, err)
-	transport := &http.Transport{ExpectContinueTimeout: waitTimeout}
+	transport := &http.Transport{ExpectContinueTimeout: apitest.WaitTimeout}
 	t.Cleanup(transport.CloseIdleConnections)
 	return &http.Client{Transport: validatingTransport{next: transport, router: router}}
 }

@@ -38,7 +38,7 @@ func TestRequestLogNamesRouteStatusAndRequestID(t *testing.T) {
 
 func TestRequestLogContainsCauseOfInternalError(t *testing.T) {
 	server := startServer(t)
-	require.NoError(t, server.db.Exec("DROP TABLE records").Error)
+	server.executeSQL("DROP TABLE records")
 
 	server.newDevice().send(http.MethodGet, "/sync/pull", nil)
 
@@ -61,7 +61,7 @@ func TestLogContainsNoCredentialOrUserText(t *testing.T) {
 	}
 
 	sendRequests()
-	require.NoError(t, server.db.Exec("DROP TABLE records, places").Error)
+	server.executeSQL("DROP TABLE records, places")
 	sendRequests()
 
 	log := server.readCompleteLog()

@@ -3,11 +3,13 @@ package httpapi_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"zonebell/server/internal/apitest"
+	"zonebell/server/internal/job"
 )
 
 // waitForMetric returns the metrics once they contain expectedSample. A request is counted just
@@ -20,7 +22,7 @@ func (s *testServer) waitForMetric(expectedSample string) string {
 		require.NoError(t, err)
 		metrics = string(response.Body)
 		assert.Contains(t, metrics, expectedSample)
-	}, waitTimeout, pollInterval)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 	return metrics
 }
 
@@ -64,4 +66,19 @@ func TestMetricLabelsContainNoClientValue(t *testing.T) {
 
 func TestAPIListenerDoesNotServeMetrics(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, startServer(t).send(http.MethodGet, "/metrics", nil).Status)
+}
+
+func TestMetricsReportNoLagWithoutJobs(t *testing.T) {
+	startServer(t).waitForMetric("zonebell_job_lag_seconds 0\n")
+}
+
+func TestMetricsReportLagOfOldestDueJob(t *testing.T) {
+	server := startServer(t)
+
+	for _, delay := range []time.Duration{0, -50_000 * time.Second} {
+		_, err := job.AddDelayed(server.db, "test", nil, delay)
+		require.NoError(t, err)
+	}
+
+	assert.Regexp(t, `zonebell_job_lag_seconds 50\d{3}\b`, server.waitForMetric("zonebell_job_lag_seconds 50"))
 }

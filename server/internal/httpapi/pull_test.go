@@ -70,8 +70,8 @@ func TestPullReturnsRecordStoredAfterServerClockMovedBack(t *testing.T) {
 	server := startServer(t)
 	device := server.newDevice()
 	device.pushReminders(apitest.NewReminder())
-	require.NoError(t, server.db.Exec("UPDATE records SET synced_at = synced_at + interval '1 hour'").Error)
-	require.NoError(t, server.db.Exec("UPDATE accounts SET last_synced_at = last_synced_at + interval '1 hour'").Error)
+	server.executeSQL("UPDATE records SET synced_at = synced_at + interval '1 hour'")
+	server.executeSQL("UPDATE accounts SET last_synced_at = last_synced_at + interval '1 hour'")
 	cursor := device.pull("").NextSince
 	reminder := apitest.NewReminder()
 

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strconv"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -24,6 +25,7 @@ func (c testClient) createAccountForwardedFor(addresses string) int {
 
 func TestAuthRateLimitAnswers429WithRetryAfter(t *testing.T) {
 	server := startServer(t, "AUTH_REQUESTS_PER_MINUTE=1")
+	startTime := time.Now()
 	server.sendKey("/accounts", syncKey)
 
 	response := server.sendKey("/tokens", syncKey)
@@ -31,7 +33,7 @@ func TestAuthRateLimitAnswers429WithRetryAfter(t *testing.T) {
 	assertErrorResponse(t, response, http.StatusTooManyRequests, "rate_limited")
 	retryAfterSeconds, err := strconv.Atoi(response.Header.Get("Retry-After"))
 	require.NoError(t, err)
-	assert.InDelta(t, 60, retryAfterSeconds, 15)
+	assert.InDelta(t, 60, retryAfterSeconds, time.Since(startTime).Seconds()+1)
 }
 
 func TestEachGetRouteIsRateLimited(t *testing.T) {

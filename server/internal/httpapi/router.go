@@ -66,7 +66,7 @@ func newRouter(options Options, document *openapi3.T, handlers *handlers, stream
 
 	var (
 		authenticate = requireToken(handlers.tokens)
-		limitTime    = middleware.ContextTimeout(requestTimeout)
+		setTimeout   = middleware.ContextTimeout(requestTimeout)
 		limitAuth    = limitRate(options.Config.AuthRequestsPerMinute, time.Minute, identifyByAddress)
 		limitStreams = limitRate(options.Config.AuthRequestsPerMinute, time.Minute, identifyByAddress)
 		limitSync    = limitRate(options.Config.SyncRequestsPerMinute, time.Minute, identifyByAccount)
@@ -75,28 +75,28 @@ func newRouter(options Options, document *openapi3.T, handlers *handlers, stream
 		limitBody = middleware.BodyLimit(maxSmallBodyByteCount)
 		validate  = validateRequests(document)
 
-		requireBackups  = requireFeature(options.BackupObjects != nil)
-		requireFeedback = requireFeature(options.IsFeedbackEnabled)
-		checkAccount    = requireActiveAccount(handlers.accounts)
-		limitTransfers  = limitRate(options.Config.BackupTransfersPerHour, time.Hour, identifyByAddress)
-		limitFeedback   = limitRate(options.Config.FeedbackRequestsPerHour, time.Hour, identifyByAddress)
-		extendTime      = limitTransferTime(backup.TransferTimeout)
+		requireBackups     = requireFeature(options.BackupObjects != nil)
+		requireFeedback    = requireFeature(options.IsFeedbackEnabled)
+		checkAccount       = requireActiveAccount(handlers.accounts)
+		limitTransfers     = limitRate(options.Config.BackupTransfersPerHour, time.Hour, identifyByAddress)
+		limitFeedback      = limitRate(options.Config.FeedbackRequestsPerHour, time.Hour, identifyByAddress)
+		setTransferTimeout = replaceTimeouts(backup.TransferTimeout)
 	)
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{
 		OperationMiddlewares: map[string][]echo.MiddlewareFunc{
-			"createAccount": {limitAuth, limitTime, limitBody, validate},
-			"createToken":   {limitAuth, limitTime, limitBody, validate},
-			"deleteAccount": {authenticate, limitSync, limitTime},
+			"createAccount": {limitAuth, setTimeout, limitBody, validate},
+			"createToken":   {limitAuth, setTimeout, limitBody, validate},
+			"deleteAccount": {authenticate, limitSync, setTimeout},
 			// The validator would fail a whole push for one invalid record; the handler validates each.
-			"pushRecords":  {authenticate, limitSync, limitTime, middleware.BodyLimit(maxPushByteCount)},
-			"pullRecords":  {authenticate, limitSync, limitTime},
-			"searchPlaces": {limitSearch, limitTime, limitBody, validate},
+			"pushRecords":  {authenticate, limitSync, setTimeout, middleware.BodyLimit(maxPushByteCount)},
+			"pullRecords":  {authenticate, limitSync, setTimeout},
+			"searchPlaces": {limitSearch, setTimeout, limitBody, validate},
 
-			"listBackups":    {authenticate, requireBackups, limitSync, limitTime, checkAccount},
-			"uploadBackup":   {authenticate, requireBackups, limitTransfers, extendTime, middleware.BodyLimit(maxUploadByteCount), checkAccount},
-			"downloadBackup": {authenticate, requireBackups, limitTransfers, extendTime, checkAccount},
-			"deleteBackup":   {authenticate, requireBackups, limitSync, limitTime, checkAccount},
-			"sendFeedback":   {requireFeedback, limitFeedback, limitTime, middleware.BodyLimit(maxFeedbackByteCount), validate},
+			"listBackups":    {authenticate, requireBackups, limitSync, setTimeout, checkAccount},
+			"uploadBackup":   {authenticate, requireBackups, limitTransfers, setTransferTimeout, middleware.BodyLimit(maxUploadByteCount), checkAccount},
+			"downloadBackup": {authenticate, requireBackups, limitTransfers, setTransferTimeout, checkAccount},
+			"deleteBackup":   {authenticate, requireBackups, limitSync, setTimeout, checkAccount},
+			"sendFeedback":   {requireFeedback, limitFeedback, setTimeout, middleware.BodyLimit(maxFeedbackByteCount), validate},
 		},
 	})
 	router.GET("/sync/events", streams.acceptConnection, limitStreams)

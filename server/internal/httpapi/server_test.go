@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"zonebell/server/internal/apitest"
 	"zonebell/server/internal/database/databaseadmin"
 )
 
@@ -75,7 +76,7 @@ func TestShutdownFinishesPushInProgress(t *testing.T) {
 	require.Eventually(t, func() bool {
 		_, err := server.SendRequest(http.MethodGet, "/healthz", nil)
 		return err != nil
-	}, waitTimeout, pollInterval)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 	require.NoError(t, tx.Commit().Error)
 
 	assert.NoError(t, <-pushResult)

@@ -53,7 +53,7 @@ func (s serverWithServices) runAllJobs() error {
 		backup.DeletionJobKind:   backup.NewDeletionHandler(backup.NewS3Store(s.s3.Settings)),
 		feedback.DeliveryJobKind: feedback.NewDeliveryHandler(mailer),
 	}}
-	require.NoError(s.t, s.db.Exec("UPDATE jobs SET due_at = now(), dispatch_at = now()").Error)
+	s.executeSQL("UPDATE jobs SET due_at = now(), dispatch_at = now()")
 	return job.Relay{DB: s.db, Enqueue: runner.RunJob, RedispatchDelay: time.Hour}.DispatchDueJobs(s.t.Context())
 }
 

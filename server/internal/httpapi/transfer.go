@@ -14,9 +14,9 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 )
 
-// limitTransferTime replaces the server's timeouts, which are too short for a large file on a
+// replaceTimeouts overrides the server's timeouts, which are too short for a large file on a
 // mobile connection.
-func limitTransferTime(timeout time.Duration) echo.MiddlewareFunc {
+func replaceTimeouts(timeout time.Duration) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return middleware.ContextTimeout(timeout)(func(c *echo.Context) error {
 			controller := http.NewResponseController(c.Response())

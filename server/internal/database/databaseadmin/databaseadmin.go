@@ -38,7 +38,7 @@ func CreateIfAbsent(ctx context.Context, databaseURL string) error {
 	if !hasSQLState(err, sqlStateUnknownDatabase) {
 		return err
 	}
-	err = create(ctx, databaseURL)
+	err = createDatabase(ctx, databaseURL)
 	if hasSQLState(err, sqlStateDuplicateDatabase) || hasSQLState(err, sqlStateUniqueViolation) {
 		return nil // Another process created it in the meantime.
 	}
@@ -52,27 +52,27 @@ func CreateTemporary(ctx context.Context) (string, error) {
 	if err != nil {
 		return "", err
 	}
-	return databaseURL, create(ctx, databaseURL)
+	return databaseURL, createDatabase(ctx, databaseURL)
 }
 
 // Drop terminates the connections to the database that databaseURL names and drops it.
 func Drop(ctx context.Context, databaseURL string) error {
-	if err := execute(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)"); err != nil {
+	if err := executeStatement(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)"); err != nil {
 		return fmt.Errorf("drop database: %w", err)
 	}
 	return nil
 }
 
-func create(ctx context.Context, databaseURL string) error {
-	if err := execute(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
+func createDatabase(ctx context.Context, databaseURL string) error {
+	if err := executeStatement(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
 		return fmt.Errorf("create database: %w", err)
 	}
 	return nil
 }
 
-// execute runs statementFormat in the maintenance database, with the quoted database name of
-// databaseURL as its argument.
-func execute(ctx context.Context, databaseURL, statementFormat string) error {
+// executeStatement runs statementFormat in the maintenance database, with the quoted database name
+// of databaseURL as its argument.
+func executeStatement(ctx context.Context, databaseURL, statementFormat string) error {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return err
