@@ -1,5 +1,6 @@
 import {
   classifyWallTime,
+  convertUtcToWallDate,
   convertUtcToWallTime,
   convertWallTimeToUtc,
   findTransition,
@@ -36,18 +37,23 @@ describe('wall time to instant', () => {
   });
 });
 
-describe('convertUtcToWallTime', () => {
-  it.each([
+describe('instant to wall time', () => {
+  describe.each([
     ['2027-01-20T00:00Z', 'Europe/Berlin', '2027-01-20', '01:00'],
     ['2027-01-20T00:00Z', 'Pacific/Pago_Pago', '2027-01-19', '13:00'],
     ['2026-12-31T10:00Z', 'Pacific/Kiritimati', '2027-01-01', '00:00'],
     ['2027-03-28T00:59:59.999Z', 'Europe/Berlin', '2027-03-28', '01:59'],
     ['2027-03-28T01:00Z', 'Europe/Berlin', '2027-03-28', '03:00'],
     ['1969-12-31T23:59:30Z', 'UTC', '1969-12-31', '23:59'],
-  ])('shows %s in %s as %s %s', (instant, tz, date, time) => {
-    expect(convertUtcToWallTime(Date.parse(instant), tz)).toEqual({
-      date,
-      time,
+  ])('%s in %s', (instant, tz, date, time) => {
+    const instantMs = Date.parse(instant);
+
+    it(`has the wall time ${date} ${time}`, () => {
+      expect(convertUtcToWallTime(instantMs, tz)).toEqual({ date, time });
+    });
+
+    it(`has the wall date ${date}`, () => {
+      expect(convertUtcToWallDate(instantMs, tz)).toBe(date);
     });
   });
 });

@@ -7,7 +7,7 @@ import {
   mapRecordKinds,
 } from '../records';
 import { listRecords } from '../recordTable';
-import { convertUtcToWallTime } from '../zones';
+import { convertUtcToWallDate } from '../zones';
 import {
   assertBackupSize,
   assertRecordCount,
@@ -93,7 +93,7 @@ export function serializeBackup(records, context) {
     occurrences,
     places: listLiveRecords(records.places),
   });
-  const { date } = convertUtcToWallTime(nowMs, deviceZone);
+  const date = convertUtcToWallDate(nowMs, deviceZone);
   return {
     fileName: `zonebell-backup-${date}.json`,
     text,
