@@ -1,8 +1,11 @@
+import { addListener } from '@reduxjs/toolkit';
+
 import { i18n } from '../i18n/i18n';
 import { handleNotificationEvent } from './notifications/handleNotificationEvent';
 import { checkEntitlement } from './premium/premiumThunks';
 import { refreshSchedule } from './refreshSchedule';
 import { selectSettings } from './settingsSlice';
+import { selectReadStatus } from './storage/storageStatusSlice';
 import { createAppStore } from './store';
 import { runSync, startSync, syncWaitingChanges } from './sync/syncThunks';
 
@@ -14,6 +17,13 @@ function refreshAll() {
     }
   };
 }
+
+const storageRecoveryListener = {
+  predicate: (action, state, previousState) =>
+    selectReadStatus(previousState) === 'failed' &&
+    selectReadStatus(state) === 'ready',
+  effect: (action, { dispatch }) => dispatch(refreshAll()),
+};
 
 function applyLanguage(store) {
   const { language } = selectSettings(store.getState());
@@ -50,6 +60,7 @@ export function startApplication(services) {
     }
   });
 
+  dispatch(addListener(storageRecoveryListener));
   dispatch(startSync());
   dispatch(refreshAll());
   return store;

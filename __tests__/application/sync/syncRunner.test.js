@@ -1,3 +1,4 @@
+import { refreshSchedule } from '../../../src/application/refreshSchedule';
 import { saveReminder } from '../../../src/application/reminderThunks';
 import { selectSettings } from '../../../src/application/settingsSlice';
 import { disableSync } from '../../../src/application/sync/accountThunks';
@@ -69,6 +70,21 @@ describe('starting a sync', () => {
     await trigger();
 
     expect(pullRecords).toHaveBeenCalled();
+  });
+
+  it('pulls and checks the entitlement once storage becomes readable', async () => {
+    const { billing, keyValueStore } = phone.services;
+    const getEntitlement = jest.spyOn(billing, 'getEntitlement');
+    jest
+      .spyOn(keyValueStore, 'getMany')
+      .mockRejectedValueOnce(new Error('database is locked'));
+    await phone.launch();
+
+    await phone.dispatch(refreshSchedule());
+    await flushPromises();
+
+    expect(pullRecords).toHaveBeenCalled();
+    expect(getEntitlement).toHaveBeenCalledTimes(1);
   });
 
   it('ignores a network event that leaves the device connected', async () => {

@@ -13,7 +13,10 @@ import {
   selectBadgeCount,
   selectReminder,
 } from '../../../src/application/selectors';
-import { disableSync } from '../../../src/application/sync/accountThunks';
+import {
+  disableSync,
+  linkWithKey,
+} from '../../../src/application/sync/accountThunks';
 import { exportText, replaceWithText } from '../../../test/backups';
 import { buildDraft, buildReminder, buildTarget } from '../../../test/builders';
 import { flushPromises } from '../../../test/phone';
@@ -218,6 +221,19 @@ describe('linking to an account with a newer version of a reminder', () => {
 
     expect(listStatuses(tablet)).toEqual(['pending', 'pending']);
   });
+});
+
+it('adds no backlog from a pause while the key was missing', async () => {
+  const syncKey = await tablet.services.keychain.getSyncKey();
+  await tablet.services.keychain.setSyncKey(null);
+  await phone.dispatch(pauseReminder(REMINDER.id));
+  await syncPhones(phone);
+  await advanceBothTo('2027-03-16T12:00Z');
+
+  await tablet.dispatch(linkWithKey(syncKey));
+  await flushPromises();
+
+  expect([listStatuses(phone), listStatuses(tablet)]).toEqual([[], []]);
 });
 
 it('brings no done occurrence back after a kill between two pages', async () => {

@@ -6,6 +6,7 @@ import {
 } from '../../domain/sync/syncKey';
 import { HTTP_STATUS } from '../httpStatus';
 import { settingsChanged } from '../settingsSlice';
+import { selectIsSyncEnabled } from './syncSelectors';
 import {
   deletionNoticeDismissed,
   keyActivated,
@@ -23,9 +24,15 @@ async function readKeyFingerprint(keychain) {
 function activateKey(keyFingerprint) {
   return async (dispatch, getState, { clock, persistence, syncRunner }) => {
     const activatedAt = formatInstant(clock.getNowMs());
+    // Entering a missing key again continues the link, as after being offline.
+    const isAlreadyActive =
+      selectIsSyncEnabled(getState()) &&
+      selectSync(getState()).keyFingerprint === keyFingerprint;
     syncRunner.reset();
-    dispatch(keyActivated({ keyFingerprint, activatedAt }));
-    dispatch(settingsChanged({ syncEnabled: true, lastSyncAt: null }));
+    if (!isAlreadyActive) {
+      dispatch(keyActivated({ keyFingerprint, activatedAt }));
+      dispatch(settingsChanged({ syncEnabled: true, lastSyncAt: null }));
+    }
     await persistence.flush();
     dispatch(runSync());
   };

@@ -97,6 +97,8 @@ function applyPull(pulled, position) {
 /**
  * Applies nothing before the last page has arrived: reconciling a reminder
  * without its occurrences would bring finished ones back as pending.
+ *
+ * Resolves to the records as they were just before the merge.
  */
 export function pullChanges(account) {
   return async (dispatch, getState, { api, clock }) => {
@@ -110,6 +112,8 @@ export function pullChanges(account) {
     const { valid, invalid } = await validateRecords(changes, records, context);
     const reminders = await advanceReminders(valid, context);
     account.assertSyncing();
+    const previousRecords = selectRecords(getState());
     dispatch(applyPull({ valid: { ...valid, reminders }, invalid }, position));
+    return previousRecords;
   };
 }

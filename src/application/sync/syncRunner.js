@@ -5,18 +5,24 @@ import { settingsChanged } from '../settingsSlice';
 import { createAccountOpener, SyncBlockedError } from './account';
 import { createBackoffTimer } from './backoffTimer';
 import { backUpIfDue } from './cloudBackupThunks';
+import { displayLateAlerts } from './displayLateAlerts';
 import { createLiveUpdates } from './liveUpdates';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { syncPhaseChanged } from './syncPhaseSlice';
 import { selectIsSyncEnabled } from './syncSelectors';
-import { historyPushed } from './syncSlice';
+import { historyPushed, selectSync } from './syncSlice';
 
 function exchangeChanges(account) {
   return async (dispatch, getState, { clock, persistence }) => {
-    await dispatch(pullChanges(account));
+    const previousAccountId = selectSync(getState()).position.accountId;
+    const previousRecords = await dispatch(pullChanges(account));
     const reconciledAt = formatInstant(clock.getNowMs());
     await dispatch(refreshSchedule());
+    // Linking brings reminders that this device was not expected to ring for.
+    if (account.getId() === previousAccountId) {
+      await dispatch(displayLateAlerts(previousRecords));
+    }
     await dispatch(pushChanges(account));
     account.assertSyncing();
     dispatch(historyPushed(reconciledAt));
