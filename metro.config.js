@@ -37,6 +37,8 @@ function addPreviewPage(middleware) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, so cached modules depend on it.
+  cacheVersion: process.env.ZONEBELL_API_URL ?? 'default',
   resolver: {
     resolveRequest,
     // Playwright deletes this directory, which can crash the file watcher.

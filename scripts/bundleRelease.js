@@ -24,8 +24,10 @@ function runCommand(command, args) {
 }
 
 function assertOnlyReleaseModules(sourceMapPath) {
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  const modules = sources.map(file => path.relative(PROJECT_DIRECTORY, file));
+  const { sections } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const modules = sections
+    .flatMap(section => section.map.sources)
+    .map(file => path.relative(PROJECT_DIRECTORY, file));
   if (!modules.includes('index.js')) {
     throw new Error(`${sourceMapPath} does not list index.js as a source`);
   }
