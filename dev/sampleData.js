@@ -1,13 +1,13 @@
 import { refreshSchedule } from '../src/application/refreshSchedule';
 import { commitUserAction } from '../src/application/userAction';
+import { formatInstant, mapRecordKinds } from '../src/domain/records/records';
 import {
   addDays,
   getMonthEnd,
   getWeekday,
   HOUR_MS,
-} from '../src/domain/calendar';
-import { formatInstant, mapRecordKinds } from '../src/domain/records';
-import { convertUtcToWallTime } from '../src/domain/zones';
+} from '../src/domain/time/calendar';
+import { convertUtcToWallTime } from '../src/domain/time/zones';
 import {
   buildId,
   buildOccurrence,

@@ -1,6 +1,6 @@
-import { createOccurrenceRecord } from '../src/domain/occurrenceRecord';
-import { getTarget } from '../src/domain/occurrences';
-import { applyChanges, EMPTY_RECORDS } from '../src/domain/records';
+import { createOccurrenceRecord } from '../src/domain/occurrences/occurrenceRecord';
+import { getTarget } from '../src/domain/occurrences/occurrences';
+import { applyChanges, EMPTY_RECORDS } from '../src/domain/records/records';
 
 const CREATED_AT = '2027-03-09T08:00:00.000Z';
 

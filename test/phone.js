@@ -3,7 +3,7 @@ import { refreshSchedule } from '../src/application/refreshSchedule';
 import { saveReminder } from '../src/application/reminderThunks';
 import { selectRecords } from '../src/application/selectors';
 import { startApplication } from '../src/application/startApplication';
-import { formatInstant, listLiveRecords } from '../src/domain/records';
+import { formatInstant, listLiveRecords } from '../src/domain/records/records';
 import { buildDraft } from './builders';
 import { createFakeServices } from './createFakeServices';
 

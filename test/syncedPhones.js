@@ -1,8 +1,8 @@
 import { selectRecords } from '../src/application/selectors';
 import { enableSync } from '../src/application/sync/accountThunks';
 import { runSync } from '../src/application/sync/syncThunks';
-import { mapRecordKinds } from '../src/domain/records';
-import { listRecords } from '../src/domain/recordTable';
+import { mapRecordKinds } from '../src/domain/records/records';
+import { listRecords } from '../src/domain/records/recordTable';
 import { encodeSyncKey, SYNC_KEY_BYTE_COUNT } from '../src/domain/sync/syncKey';
 import { flushPromises, launchPhone } from './phone';
 

@@ -3,7 +3,7 @@ import {
   listDueDates,
   listDueTimes,
 } from '../../src/domain/recurrence';
-import { convertUtcToWallTime } from '../../src/domain/zones';
+import { convertUtcToWallTime } from '../../src/domain/time/zones';
 
 function buildSchedule({
   tz = 'Europe/Berlin',

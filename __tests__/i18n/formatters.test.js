@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../src/domain/calendar';
+import { MINUTE_MS } from '../../src/domain/time/calendar';
 import { createFormatters } from '../../src/i18n/formatters';
 
 const TODAY = '2027-03-09';

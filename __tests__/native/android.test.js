@@ -6,7 +6,7 @@ import { name as appName } from '../../app.json';
 import {
   buildDetectionUrl,
   INSTALLABLE_APP_IDS,
-} from '../../src/domain/navigationApps';
+} from '../../src/domain/places/navigationApps';
 import { fontFamilies } from '../../src/theme/tokens';
 import { startNotifier } from '../../test/nativeModules/startNotifier';
 import { listProjectFiles, readProjectFile } from '../../test/projectFiles';

@@ -11,7 +11,7 @@ import { name as appName } from '../../app.json';
 import {
   buildDetectionUrl,
   INSTALLABLE_APP_IDS,
-} from '../../src/domain/navigationApps';
+} from '../../src/domain/places/navigationApps';
 import { LANGUAGES } from '../../src/i18n/i18n';
 import { fontFamilies } from '../../src/theme/tokens';
 import {

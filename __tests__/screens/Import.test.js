@@ -6,7 +6,10 @@ import {
   selectReminders,
 } from '../../src/application/selectors';
 import { settingsChanged } from '../../src/application/settingsSlice';
-import { listLiveRecords, mapRecordKinds } from '../../src/domain/records';
+import {
+  listLiveRecords,
+  mapRecordKinds,
+} from '../../src/domain/records/records';
 import { buildBackupText } from '../../test/backups';
 import {
   buildOccurrence,

@@ -9,8 +9,8 @@ import {
 import { selectRecentEntries } from '../../src/application/recentsSelectors';
 import { deleteReminder } from '../../src/application/reminderThunks';
 import { selectBadgeCount } from '../../src/application/selectors';
-import { HOUR_MS } from '../../src/domain/calendar';
-import { formatInstant } from '../../src/domain/records';
+import { formatInstant } from '../../src/domain/records/records';
+import { HOUR_MS } from '../../src/domain/time/calendar';
 import {
   buildId,
   buildOccurrence,

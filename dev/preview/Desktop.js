@@ -1,7 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar';
-import { listZoneIds } from '../../src/domain/zoneCatalog';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/calendar';
+import { listZoneIds } from '../../src/domain/time/zoneCatalog';
 
 const CLOCK_STEPS = {
   '+10 min': 10 * MINUTE_MS,

@@ -5,7 +5,7 @@ import {
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
 
-import { convertUtcToWallTime } from '../../src/domain/zones';
+import { convertUtcToWallTime } from '../../src/domain/time/zones';
 
 const INSETS = { top: 47, right: 0, bottom: 22, left: 0 };
 

@@ -1,6 +1,6 @@
+import { version } from '../../package.json';
 import { createClock } from '../../src/adapters/clock';
 import { getRegionFirstWeekday } from '../../src/adapters/firstWeekday';
-import { version } from '../../package.json';
 
 function parseLocale(languageTag) {
   const { language, script, region } = new Intl.Locale(languageTag).maximize();

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/calendar';
+import { MINUTE_MS } from '../domain/time/calendar';
 import { onForegroundChange } from './appState';
 
 // Native timers can fire a few milliseconds early.

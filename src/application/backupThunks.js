@@ -9,7 +9,7 @@ import {
   parseBackupRecord,
 } from '../domain/backup/parsing';
 import { serializeBackup } from '../domain/backup/serialization';
-import { EMPTY_RECORDS, RECORD_KINDS } from '../domain/records';
+import { EMPTY_RECORDS, RECORD_KINDS } from '../domain/records/records';
 import { reconcileRecords } from './reconcileRecords';
 import { readTimeContext, selectRecords } from './selectors';
 import { replaceUnreadableStorage } from './storage/storageThunks';

@@ -5,7 +5,7 @@ import {
   planRestore,
   planSkip,
   planSnooze,
-} from '../domain/occurrenceChanges';
+} from '../domain/occurrences/occurrenceChanges';
 import { commitUserAction } from './userAction';
 
 export function markOccurrenceDone(target) {

@@ -1,16 +1,19 @@
-import { listUndeliveredReminderIds } from '../domain/notificationRules';
-import { findFloatingDueUpdates, reconcile } from '../domain/reconciliation';
-import { applyChanges } from '../domain/records';
-import { removeRecords } from '../domain/recordTable';
-import { readDevice, readDeviceZone } from './deviceReading';
-import { deviceRead } from './deviceSlice';
-import { recordsStored, recordsWritten } from './recordsReducer';
-import { readTimeContext, selectRecords } from './selectors';
+import { listUndeliveredReminderIds } from '../domain/alerts/notificationRules';
+import {
+  findFloatingDueUpdates,
+  reconcile,
+} from '../domain/occurrences/reconciliation';
+import { applyChanges } from '../domain/records/records';
+import { removeRecords } from '../domain/records/recordTable';
+import { readDevice, readDeviceZone } from './device/deviceReading';
+import { deviceRead } from './device/deviceSlice';
 import {
   deviceZoneChanged,
   floatingOccurrencesCameDue,
   selectTravel,
-} from './travelSlice';
+} from './device/travelSlice';
+import { recordsStored, recordsWritten } from './recordsReducer';
+import { readTimeContext, selectRecords } from './selectors';
 
 function applyReconciliation(records) {
   return (dispatch, getState, { clock }) => {

@@ -1,7 +1,11 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { applyChanges, EMPTY_RECORDS, mapRecordKinds } from '../domain/records';
-import { removeRecords } from '../domain/recordTable';
+import {
+  applyChanges,
+  EMPTY_RECORDS,
+  mapRecordKinds,
+} from '../domain/records/records';
+import { removeRecords } from '../domain/records/recordTable';
 
 /** Stores the changes in the payload and queues them for sync. */
 export const recordsWritten = createAction('records/written');

@@ -3,7 +3,7 @@ import {
   planReminderDeletion,
   planResume,
   planSave,
-} from '../domain/reminderChanges';
+} from '../domain/reminders/reminderChanges';
 import { zoneUsed } from './settingsSlice';
 import { commitUserAction } from './userAction';
 

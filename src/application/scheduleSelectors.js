@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { buildOverviewAgenda, buildRangeAgenda } from '../domain/agenda';
-import { describeReminder } from '../domain/reminderDetail';
+import { buildOverviewAgenda, buildRangeAgenda } from '../domain/agenda/agenda';
+import { describeReminder } from '../domain/reminders/reminderDetail';
 import { selectAlertStatus } from './notifications/alertStatusSlice';
 import {
   selectPendingOccurrences,

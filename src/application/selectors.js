@@ -1,12 +1,15 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { getLiveReminder, listPendingOccurrences } from '../domain/occurrences';
-import { listLiveRecords } from '../domain/records';
-import { convertUtcToWallDate } from '../domain/zones';
+import {
+  getLiveReminder,
+  listPendingOccurrences,
+} from '../domain/occurrences/occurrences';
+import { listLiveRecords } from '../domain/records/records';
+import { convertUtcToWallDate } from '../domain/time/zones';
 import { createFormatters } from '../i18n/formatters';
-import { selectDevice } from './deviceSlice';
+import { selectDevice } from './device/deviceSlice';
+import { selectTravel } from './device/travelSlice';
 import { selectSettings } from './settingsSlice';
-import { selectTravel } from './travelSlice';
 
 export function selectRecords(state) {
   return state.records;

@@ -6,8 +6,9 @@ import {
 
 import { findLanguage } from '../i18n/i18n';
 import { getDefaultThemeId } from '../theme/themes';
-import { readDevice, readDeviceZone } from './deviceReading';
-import { deviceSlice } from './deviceSlice';
+import { readDevice, readDeviceZone } from './device/deviceReading';
+import { deviceSlice } from './device/deviceSlice';
+import { travelSlice } from './device/travelSlice';
 import { feedbackSlice } from './feedback/feedbackSlice';
 import { createAlertScheduler } from './notifications/alertScheduler';
 import { alertStatusSlice } from './notifications/alertStatusSlice';
@@ -19,7 +20,6 @@ import { createPersistence } from './storage/persistence';
 import { storageStatusSlice } from './storage/storageStatusSlice';
 import { syncReducers } from './sync/syncReducers';
 import { createSyncRunner } from './sync/syncRunner';
-import { travelSlice } from './travelSlice';
 
 const rootReducer = combineSlices(
   { records: recordsReducer, ...syncReducers },

@@ -1,5 +1,5 @@
-import { hasChanges } from '../domain/records';
-import { createUndoSnapshot, planUndo } from '../domain/undo';
+import { hasChanges } from '../domain/records/records';
+import { createUndoSnapshot, planUndo } from '../domain/records/undo';
 import { reconcileRecords } from './reconcileRecords';
 import { recordsWritten } from './recordsReducer';
 import { refreshSchedule } from './refreshSchedule';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { RECORD_KINDS } from '../domain/records';
-import { convertUtcToWallTime } from '../domain/zones';
+import { RECORD_KINDS } from '../domain/records/records';
+import { convertUtcToWallTime } from '../domain/time/zones';
 import { useFormatters } from '../hooks/useFormatters';
 import { useTimeContext } from '../hooks/useTimeContext';
 import { ListRow } from './ListRow';

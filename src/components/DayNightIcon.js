@@ -1,4 +1,4 @@
-import { isDaytime } from '../domain/hourBands';
+import { isDaytime } from '../domain/time/hourBands';
 import { Icon } from './Icon';
 
 export function DayNightIcon({ time, size = 14 }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { buildHourBands } from '../domain/hourBands';
+import { buildHourBands } from '../domain/time/hourBands';
 import { useFormatters } from '../hooks/useFormatters';
 import { tones } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';

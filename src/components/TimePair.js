@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getZoneCity } from '../domain/zoneCatalog';
-import { convertUtcToWallTime, getZoneAbbreviation } from '../domain/zones';
+import { getZoneCity } from '../domain/time/zoneCatalog';
+import {
+  convertUtcToWallTime,
+  getZoneAbbreviation,
+} from '../domain/time/zones';
 import { useFormatters } from '../hooks/useFormatters';
 import { createStyles } from '../theme/createStyles';
 import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';

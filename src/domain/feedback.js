@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { createTextSchema } from './fieldSchemas';
+import { createTextSchema } from './records/fieldSchemas';
 
 export const MAX_MESSAGE_LENGTH = 5000;
 

@@ -12,8 +12,8 @@ import {
   getMonthDay,
   parseDate,
   parseTime,
-} from './calendar';
-import { convertWallMsToUtc } from './zones';
+} from './time/calendar';
+import { convertWallMsToUtc } from './time/zones';
 
 const NO_MATCH = Infinity;
 const MAX_DATE = '9999-12-31';

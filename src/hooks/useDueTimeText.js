@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { getSnoozeEndMs } from '../domain/occurrences';
-import { getZoneCity } from '../domain/zoneCatalog';
-import { convertUtcToWallTime, getZoneAbbreviation } from '../domain/zones';
+import { getSnoozeEndMs } from '../domain/occurrences/occurrences';
+import { getZoneCity } from '../domain/time/zoneCatalog';
+import {
+  convertUtcToWallTime,
+  getZoneAbbreviation,
+} from '../domain/time/zones';
 import { useFormatters } from './useFormatters';
 import { useTimeContext } from './useTimeContext';
 import { useToday } from './useToday';

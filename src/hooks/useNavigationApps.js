@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { detectNavigationApps } from '../application/directionsThunks';
+import { detectNavigationApps } from '../application/places/directionsThunks';
 import { selectSettings } from '../application/settingsSlice';
-import { getNavigationChoices } from '../domain/navigationApps';
+import { getNavigationChoices } from '../domain/places/navigationApps';
 import { useServices } from './useServices';
 
 /**

@@ -8,7 +8,7 @@ import {
   selectIsKeyUnsaved,
   selectSyncStatus,
 } from '../application/sync/syncSelectors';
-import { MINUTE_MS } from '../domain/calendar';
+import { MINUTE_MS } from '../domain/time/calendar';
 import { useFormatters } from './useFormatters';
 import { useKeychainDispatch } from './useKeychainDispatch';
 import { useTimeContext } from './useTimeContext';

@@ -7,7 +7,7 @@ import 'moment/locale/ko';
 import 'moment/locale/zh-cn';
 import 'moment/locale/zh-tw';
 
-import { countDaysBetween } from '../domain/calendar';
+import { countDaysBetween } from '../domain/time/calendar';
 
 // Importing a locale also makes it the global one.
 moment.locale('en');

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/calendar';
+import { MINUTE_MS } from '../domain/time/calendar';
 
 const HOUR_MIN = 60;
 const DAY_MIN = 24 * HOUR_MIN;

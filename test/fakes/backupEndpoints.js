@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { formatInstant, isLive } from '../../src/domain/records';
+import { formatInstant, isLive } from '../../src/domain/records/records';
 import { createApiError } from './apiError';
 
 const MAX_BACKUP_COUNT = 10;

@@ -4,8 +4,8 @@ import {
   formatInstant,
   mapRecordKinds,
   RECORD_KINDS,
-} from '../../src/domain/records';
-import { RECORD_SCHEMAS } from '../../src/domain/recordSchemas';
+} from '../../src/domain/records/records';
+import { RECORD_SCHEMAS } from '../../src/domain/records/recordSchemas';
 import { createApiError } from './apiError';
 import { createBackupEndpoints } from './backupEndpoints';
 

@@ -3,8 +3,8 @@ import {
   selectBadgeCount,
   selectPendingOccurrences,
 } from '../../../src/application/selectors';
-import { getTarget } from '../../../src/domain/occurrences';
-import { mapRecordKinds } from '../../../src/domain/records';
+import { getTarget } from '../../../src/domain/occurrences/occurrences';
+import { mapRecordKinds } from '../../../src/domain/records/records';
 import { exportText, mergeText, replaceWithText } from '../../../test/backups';
 import foreignBackup from '../../../test/fixtures/backup-v1-foreign.json';
 import versionOneBackup from '../../../test/fixtures/backup-v1.json';

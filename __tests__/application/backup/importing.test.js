@@ -7,7 +7,7 @@ import {
   selectRecords,
   selectReminders,
 } from '../../../src/application/selectors';
-import { getRecord } from '../../../src/domain/recordTable';
+import { getRecord } from '../../../src/domain/records/recordTable';
 import {
   buildBackupText,
   exportText,

@@ -17,8 +17,8 @@ import {
   selectRecords,
 } from '../../../src/application/selectors';
 import { InvalidBackupError } from '../../../src/domain/backup/format';
-import { RECORD_KINDS } from '../../../src/domain/records';
-import { listZoneIds } from '../../../src/domain/zoneCatalog';
+import { RECORD_KINDS } from '../../../src/domain/records/records';
+import { listZoneIds } from '../../../src/domain/time/zoneCatalog';
 import {
   exportText,
   mergeText,

@@ -4,7 +4,7 @@ import {
 } from '../../../src/application/selectors';
 import { selectSettings } from '../../../src/application/settingsSlice';
 import { selectWaitingCount } from '../../../src/application/sync/syncSelectors';
-import { listLiveRecords } from '../../../src/domain/records';
+import { listLiveRecords } from '../../../src/domain/records/records';
 import storedValues from '../../../test/fixtures/storage-v1.json';
 import { launchPhone } from '../../../test/phone';
 

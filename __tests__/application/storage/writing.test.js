@@ -4,7 +4,7 @@ import {
   selectRecords,
   selectReminders,
 } from '../../../src/application/selectors';
-import { getTarget } from '../../../src/domain/occurrences';
+import { getTarget } from '../../../src/domain/occurrences/occurrences';
 import {
   buildDraft,
   buildId,

@@ -21,9 +21,9 @@ import {
 } from '../../../src/application/sync/syncSelectors';
 import { runSync } from '../../../src/application/sync/syncThunks';
 import { undoUserAction } from '../../../src/application/userAction';
-import { MINUTE_MS } from '../../../src/domain/calendar';
-import { getTarget } from '../../../src/domain/occurrences';
-import { formatInstant } from '../../../src/domain/records';
+import { getTarget } from '../../../src/domain/occurrences/occurrences';
+import { formatInstant } from '../../../src/domain/records/records';
+import { MINUTE_MS } from '../../../src/domain/time/calendar';
 import { exportText, mergeText, replaceWithText } from '../../../test/backups';
 import {
   buildDraft,

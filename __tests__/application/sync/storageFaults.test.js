@@ -5,7 +5,7 @@ import {
 } from '../../../src/application/reminderThunks';
 import { readState } from '../../../src/application/storage/shardedState';
 import { runSync } from '../../../src/application/sync/syncThunks';
-import { listRecords } from '../../../src/domain/recordTable';
+import { listRecords } from '../../../src/domain/records/recordTable';
 import { countWaitingChanges } from '../../../src/domain/sync/outbox';
 import {
   buildDraft,

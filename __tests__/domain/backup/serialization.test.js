@@ -3,8 +3,8 @@ import {
   MAX_BACKUP_RECORD_COUNT,
 } from '../../../src/domain/backup/format';
 import { serializeBackup } from '../../../src/domain/backup/serialization';
-import { MINUTE_MS } from '../../../src/domain/calendar';
-import { formatInstant } from '../../../src/domain/records';
+import { formatInstant } from '../../../src/domain/records/records';
+import { MINUTE_MS } from '../../../src/domain/time/calendar';
 import {
   buildContext,
   buildId,

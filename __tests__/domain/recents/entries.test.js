@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import { createEntryLister } from '../../../src/domain/recents/entries';
-import { EMPTY_TABLE, putRecords } from '../../../src/domain/recordTable';
+import {
+  EMPTY_TABLE,
+  putRecords,
+} from '../../../src/domain/records/recordTable';
 import {
   buildId,
   buildOccurrence,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectSavedPlaces } from '../../../src/application/placeSelectors';
+import { selectSavedPlaces } from '../../../src/application/places/placeSelectors';
 import { buildId, buildPlace, buildReminder } from '../../../test/builders';
 import {
   choosePlace,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectRecords } from '../../../src/application/selectors';
-import { EMPTY_RECORDS } from '../../../src/domain/records';
+import { EMPTY_RECORDS } from '../../../src/domain/records/records';
 import { saveAndReadReminder } from '../../../test/editor';
 import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
 

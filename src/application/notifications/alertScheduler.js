@@ -1,8 +1,8 @@
-import { planAlerts } from '../../domain/alertPlan';
+import { planAlerts } from '../../domain/alerts/alertPlan';
 import {
   classifyUnplannedTriggers,
   listObsoleteDisplayedIds,
-} from '../../domain/notificationRules';
+} from '../../domain/alerts/notificationRules';
 import { readTimeContext, selectRecords } from '../selectors';
 import { createSerialQueue } from '../serialQueue';
 import { selectSettings } from '../settingsSlice';

@@ -1,4 +1,4 @@
-import { isAdvanceNotice } from '../../domain/notificationRules';
+import { isAdvanceNotice } from '../../domain/alerts/notificationRules';
 import {
   dismissOccurrences,
   markOccurrenceDone,

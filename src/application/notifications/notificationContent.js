@@ -1,12 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getTarget } from '../../domain/occurrences';
-import { getZoneCity } from '../../domain/zoneCatalog';
-import { convertUtcToWallTime, getZoneAbbreviation } from '../../domain/zones';
+import { getTarget } from '../../domain/occurrences/occurrences';
+import { getZoneCity } from '../../domain/time/zoneCatalog';
+import {
+  convertUtcToWallTime,
+  getZoneAbbreviation,
+} from '../../domain/time/zones';
 import { getTranslator } from '../../i18n/i18n';
+import { selectTravel } from '../device/travelSlice';
 import { selectFormatters } from '../selectors';
 import { selectSettings } from '../settingsSlice';
-import { selectTravel } from '../travelSlice';
 
 /** The names of the notification channels and buttons. */
 export function getNotifierLabels(language) {

@@ -4,7 +4,7 @@ import {
   createVerifiedEntitlement,
   INITIAL_ENTITLEMENT,
   recordFailedCheck,
-} from '../../domain/entitlement';
+} from '../../domain/premium/entitlement';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',

@@ -1,5 +1,5 @@
-import { getEntitlementStatus } from '../../domain/entitlement';
-import { convertUtcToWallDate } from '../../domain/zones';
+import { getEntitlementStatus } from '../../domain/premium/entitlement';
+import { convertUtcToWallDate } from '../../domain/time/zones';
 import { selectTimeContext } from '../selectors';
 import { selectEntitlement } from './entitlementSlice';
 

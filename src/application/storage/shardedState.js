@@ -5,8 +5,8 @@
  */
 import { isPlainObject } from '@reduxjs/toolkit';
 
-import { mapRecordKinds, RECORD_KINDS } from '../../domain/records';
-import { SHARD_KEYS } from '../../domain/recordTable';
+import { mapRecordKinds, RECORD_KINDS } from '../../domain/records/records';
+import { SHARD_KEYS } from '../../domain/records/recordTable';
 
 /** The slices that consist of one record table for each record kind. */
 export const SHARDED_SLICES = ['records', 'outbox', 'quarantine'];

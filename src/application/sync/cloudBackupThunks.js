@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS } from '../../domain/calendar';
 import { hasLiveRecords } from '../../domain/sync/replica';
+import { DAY_MS, HOUR_MS } from '../../domain/time/calendar';
 import { createBackup } from '../backupThunks';
 import { HTTP_STATUS } from '../httpStatus';
 import { selectRecords } from '../selectors';

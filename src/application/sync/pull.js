@@ -1,5 +1,5 @@
-import { mapRecordKinds, RECORD_KINDS } from '../../domain/records';
-import { getRecord } from '../../domain/recordTable';
+import { mapRecordKinds, RECORD_KINDS } from '../../domain/records/records';
+import { getRecord } from '../../domain/records/recordTable';
 import { planPullMerge } from '../../domain/sync/merge';
 import {
   advancePastOccurrences,

@@ -1,4 +1,4 @@
-import { mapRecordKinds } from '../../domain/records';
+import { mapRecordKinds } from '../../domain/records/records';
 import { listPushItems } from '../../domain/sync/outbox';
 import { findLocalVersion } from '../../domain/sync/replica';
 import { HTTP_STATUS } from '../httpStatus';

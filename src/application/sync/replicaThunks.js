@@ -1,4 +1,4 @@
-import { hasChanges, mapRecordKinds } from '../../domain/records';
+import { hasChanges, mapRecordKinds } from '../../domain/records/records';
 import { listRejectedEntries } from '../../domain/sync/outbox';
 import { planQuarantineReview } from '../../domain/sync/quarantine';
 import { listChangedIds } from '../../domain/sync/replica';

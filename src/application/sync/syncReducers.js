@@ -4,8 +4,8 @@ import {
   applyChanges,
   EMPTY_RECORDS,
   mapRecordKinds,
-} from '../../domain/records';
-import { getRecord, removeRecords } from '../../domain/recordTable';
+} from '../../domain/records/records';
+import { getRecord, removeRecords } from '../../domain/records/recordTable';
 import { isWaiting } from '../../domain/sync/outbox';
 import { listChangedIds } from '../../domain/sync/replica';
 import { recordsRemoved, recordsWritten } from '../recordsReducer';

@@ -1,4 +1,4 @@
-import { formatInstant } from '../../domain/records';
+import { formatInstant } from '../../domain/records/records';
 import { refreshSchedule } from '../refreshSchedule';
 import { createSerialQueue } from '../serialQueue';
 import { settingsChanged } from '../settingsSlice';

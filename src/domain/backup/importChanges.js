@@ -1,6 +1,6 @@
 /** `backup` is an array of parsed records for each kind. */
-import { UPCOMING_FIELDS } from '../occurrenceRecord';
-import { describeRecord } from '../occurrences';
+import { UPCOMING_FIELDS } from '../occurrences/occurrenceRecord';
+import { describeRecord } from '../occurrences/occurrences';
 import {
   applyChanges,
   applyUserEdit,
@@ -8,9 +8,9 @@ import {
   listLiveRecords,
   mapRecordKinds,
   RECORD_KINDS,
-} from '../records';
-import { getRecord, listRecords } from '../recordTable';
-import { yieldsOccurrence } from '../reminderSchedule';
+} from '../records/records';
+import { getRecord, listRecords } from '../records/recordTable';
+import { yieldsOccurrence } from '../reminders/reminderSchedule';
 import { normalizeBackup } from './normalization';
 
 function isNewer(imported, local) {

@@ -3,11 +3,11 @@
  * records. A file from another program has arbitrary occurrence ids and lacks
  * the fields from which the app schedules.
  */
-import { createOccurrenceId } from '../occurrenceId';
-import { formatInstant } from '../records';
-import { getRecord, listRecords, putRecords } from '../recordTable';
-import { findNextWallDate } from '../reminderSchedule';
-import { convertWallTimeToUtc } from '../zones';
+import { createOccurrenceId } from '../occurrences/occurrenceId';
+import { formatInstant } from '../records/records';
+import { getRecord, listRecords, putRecords } from '../records/recordTable';
+import { findNextWallDate } from '../reminders/reminderSchedule';
+import { convertWallTimeToUtc } from '../time/zones';
 
 function keepLatestVersions(recordList) {
   const recordsById = new Map();

@@ -1,8 +1,8 @@
-import { isValidDate } from '../calendar';
-import { instantSchema } from '../fieldSchemas';
-import { mapRecordKinds, RECORD_KINDS } from '../records';
-import { RECORD_SCHEMAS } from '../recordSchemas';
-import { resolveZoneId } from '../zoneCatalog';
+import { instantSchema } from '../records/fieldSchemas';
+import { mapRecordKinds, RECORD_KINDS } from '../records/records';
+import { RECORD_SCHEMAS } from '../records/recordSchemas';
+import { isValidDate } from '../time/calendar';
+import { resolveZoneId } from '../time/zoneCatalog';
 import {
   assertRecordCount,
   BACKUP_FORMAT,

@@ -1,13 +1,13 @@
 /* global TextEncoder */
-import { addDerivedFields } from '../derivedFields';
+import { addDerivedFields } from '../records/derivedFields';
 import {
   formatInstant,
   isLive,
   listLiveRecords,
   mapRecordKinds,
-} from '../records';
-import { listRecords } from '../recordTable';
-import { convertUtcToWallDate } from '../zones';
+} from '../records/records';
+import { listRecords } from '../records/recordTable';
+import { convertUtcToWallDate } from '../time/zones';
 import {
   assertBackupSize,
   assertRecordCount,

@@ -1,6 +1,6 @@
-import { listPendingRecords } from '../occurrenceRecord';
-import { describeRecord, getLocalDate } from '../occurrences';
-import { convertWallTimeToUtc } from '../zones';
+import { listPendingRecords } from '../occurrences/occurrenceRecord';
+import { describeRecord, getLocalDate } from '../occurrences/occurrences';
+import { convertWallTimeToUtc } from '../time/zones';
 
 /**
  * What sorting and filtering need of a stored occurrence. It is valid until the

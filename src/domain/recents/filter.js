@@ -1,4 +1,4 @@
-import { addDays } from '../calendar';
+import { addDays } from '../time/calendar';
 
 export const FILTER_STATUSES = ['pending', 'done', 'dismissed', 'skipped'];
 

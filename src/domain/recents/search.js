@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 
-import { listLiveRecords } from '../records';
+import { listLiveRecords } from '../records/records';
 import { buildSearchTerm } from '../searchText';
 
 // A short word or a number that is one character off means something else.

@@ -1,10 +1,17 @@
-import { canAlert, listOccurrenceAlerts } from '../alerts';
-import { HOUR_MS } from '../calendar';
-import { describeDueDate, findOccurrence, getTarget } from '../occurrences';
-import { isLive } from '../records';
-import { getRecord } from '../recordTable';
+import { canAlert, listOccurrenceAlerts } from '../alerts/alerts';
+import {
+  describeDueDate,
+  findOccurrence,
+  getTarget,
+} from '../occurrences/occurrences';
+import { isLive } from '../records/records';
+import { getRecord } from '../records/recordTable';
 import { listDueDates } from '../recurrence';
-import { getSchedule, listActiveReminders } from '../reminderSchedule';
+import {
+  getSchedule,
+  listActiveReminders,
+} from '../reminders/reminderSchedule';
+import { HOUR_MS } from '../time/calendar';
 
 const MAX_LATENESS_MS = HOUR_MS;
 

@@ -1,6 +1,6 @@
-import { GENERATED_UPDATED_AT } from '../occurrenceRecord';
-import { mapRecordKinds } from '../records';
-import { listRecords } from '../recordTable';
+import { GENERATED_UPDATED_AT } from '../occurrences/occurrenceRecord';
+import { mapRecordKinds } from '../records/records';
+import { listRecords } from '../records/recordTable';
 import { findLocalVersion, isNewer, listChangedIds } from './replica';
 
 /** The server keeps the first of two equal versions, so a pulled one wins ties. */

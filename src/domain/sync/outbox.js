@@ -1,6 +1,6 @@
-import { addDerivedFields } from '../derivedFields';
-import { applyChanges, RECORD_KINDS } from '../records';
-import { createRecordFilter, getRecord } from '../recordTable';
+import { addDerivedFields } from '../records/derivedFields';
+import { applyChanges, RECORD_KINDS } from '../records/records';
+import { createRecordFilter, getRecord } from '../records/recordTable';
 import { findLocalVersion } from './replica';
 
 // A reminder's `nextWallDate` tells other devices that its earlier occurrences

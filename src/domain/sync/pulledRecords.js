@@ -1,8 +1,8 @@
-import { addDays } from '../calendar';
-import { formatInstant } from '../records';
-import { RECORD_SCHEMAS } from '../recordSchemas';
+import { formatInstant } from '../records/records';
+import { RECORD_SCHEMAS } from '../records/recordSchemas';
 import { findWallDate } from '../recurrence';
-import { findNextWallDate } from '../reminderSchedule';
+import { findNextWallDate } from '../reminders/reminderSchedule';
+import { addDays } from '../time/calendar';
 
 // A newer version of the app may have added fields, which are pushed back.
 const VALIDATION_OPTIONS = { allowUnknown: true };

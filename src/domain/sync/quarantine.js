@@ -1,5 +1,5 @@
-import { mapRecordKinds } from '../records';
-import { getRecord, listRecords } from '../recordTable';
+import { mapRecordKinds } from '../records/records';
+import { getRecord, listRecords } from '../records/recordTable';
 import { parsePulledRecord } from './pulledRecords';
 import { findLocalVersion, listChangedIds } from './replica';
 

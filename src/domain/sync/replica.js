@@ -14,8 +14,12 @@
  * @property {object} stored The changes to write to `records`.
  * @property {object} quarantined The changes to write to `quarantine`.
  */
-import { listLiveRecords, mapRecordKinds, RECORD_KINDS } from '../records';
-import { getRecord, listRecords } from '../recordTable';
+import {
+  listLiveRecords,
+  mapRecordKinds,
+  RECORD_KINDS,
+} from '../records/records';
+import { getRecord, listRecords } from '../records/recordTable';
 
 /** Whether both versions exist and `record` was updated after `otherRecord`. */
 export function isNewer(record, otherRecord) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoteCard } from '../../components/NoteCard';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { OFFLINE_VALIDITY_DAYS } from '../../domain/entitlement';
+import { OFFLINE_VALIDITY_DAYS } from '../../domain/premium/entitlement';
 import { useServices } from '../../hooks/useServices';
 
 // The App Store rejects an app whose texts name another platform.

@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   selectAlertChecks,
   selectAlertCheckSummary,
-} from '../../application/alertCheckSelectors';
+} from '../../application/notifications/alertCheckSelectors';
 import {
   sendTestAlert,
   TEST_ALERT_DELAY_SECONDS,
-} from '../../application/alertCheckThunks';
+} from '../../application/notifications/alertCheckThunks';
 import { selectAlertStatus } from '../../application/notifications/alertStatusSlice';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';

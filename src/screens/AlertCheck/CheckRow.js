@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectLastAlertDate } from '../../application/alertCheckSelectors';
-import { applyAlertFix } from '../../application/alertCheckThunks';
+import { selectLastAlertDate } from '../../application/notifications/alertCheckSelectors';
+import { applyAlertFix } from '../../application/notifications/alertCheckThunks';
 import { selectAlertStatus } from '../../application/notifications/alertStatusSlice';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';

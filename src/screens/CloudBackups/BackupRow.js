@@ -7,7 +7,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { RemoteDeletionDialog } from '../../components/RemoteDeletionDialog';
 import { RowGroup } from '../../components/RowGroup';
-import { convertUtcToWallTime } from '../../domain/zones';
+import { convertUtcToWallTime } from '../../domain/time/zones';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToday } from '../../hooks/useToday';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { openDirections } from '../../application/directionsThunks';
+import { openDirections } from '../../application/places/directionsThunks';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';

@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import { getZoneAbbreviation } from '../../domain/zones';
+import { getZoneAbbreviation } from '../../domain/time/zones';
 import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';

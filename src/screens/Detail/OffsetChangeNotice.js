@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { getZoneCity } from '../../domain/zoneCatalog';
-import { convertUtcToWallTime } from '../../domain/zones';
+import { getZoneCity } from '../../domain/time/zoneCatalog';
+import { convertUtcToWallTime } from '../../domain/time/zones';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToday } from '../../hooks/useToday';

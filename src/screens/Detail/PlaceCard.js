@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { hasCoordinates } from '../../domain/places';
+import { hasCoordinates } from '../../domain/places/places';
 import { useServices } from '../../hooks/useServices';
 import { createStyles } from '../../theme/createStyles';
 

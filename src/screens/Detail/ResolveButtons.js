@@ -11,7 +11,7 @@ import {
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { canRestore, getTarget } from '../../domain/occurrences';
+import { canRestore, getTarget } from '../../domain/occurrences/occurrences';
 import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useUndoableDispatch } from '../../hooks/useUndoableDispatch';

@@ -5,7 +5,7 @@ import {
   LAST_DAY_FIELDS,
   repeatsOnLeapDay,
   skipsShortMonths,
-} from '../../domain/recurrenceEditing';
+} from '../../domain/editor/recurrenceEditing';
 import { useSetFields } from './formHooks';
 
 /** Explains a rule whose day is missing from some months or years. */

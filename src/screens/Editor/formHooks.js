@@ -3,8 +3,8 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectPlace } from '../../application/placeSelectors';
-import { getSchedule } from '../../domain/reminderSchedule';
+import { selectPlace } from '../../application/places/placeSelectors';
+import { getSchedule } from '../../domain/reminders/reminderSchedule';
 import { useTimeContext } from '../../hooks/useTimeContext';
 
 /** Returns `setFields(fields)`, which also updates the errors that span fields. */

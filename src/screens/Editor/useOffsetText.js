@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getMinutesAhead, isSameZone } from '../../domain/zoneChoices';
+import { getMinutesAhead, isSameZone } from '../../domain/time/zoneChoices';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTimeContext } from '../../hooks/useTimeContext';
 

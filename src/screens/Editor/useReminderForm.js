@@ -6,12 +6,12 @@ import { v4 as createUuid } from 'uuid';
 
 import { selectReminder } from '../../application/selectors';
 import { selectSettings } from '../../application/settingsSlice';
-import { reminderFormSchema } from '../../domain/formSchemas';
+import { reminderFormSchema } from '../../domain/editor/formSchemas';
 import {
   createFormValues,
   getFormValues,
   listFieldsToRefresh,
-} from '../../domain/reminderForm';
+} from '../../domain/editor/reminderForm';
 import { useTimeContext } from '../../hooks/useTimeContext';
 
 const resolver = joiResolver(reminderFormSchema);

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectAlertChecks } from '../../application/alertCheckSelectors';
 import { sendFeedback } from '../../application/feedback/feedbackThunks';
 import { HTTP_STATUS } from '../../application/httpStatus';
+import { selectAlertChecks } from '../../application/notifications/alertCheckSelectors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';

@@ -5,7 +5,7 @@ import { Carousel } from 'react-native-reanimated-carousel';
 
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { listGuideScenarios } from '../../domain/guideScenarios';
+import { listGuideScenarios } from '../../domain/editor/guideScenarios';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { spacing } from '../../theme/tokens';
 import { PageDots } from './PageDots';

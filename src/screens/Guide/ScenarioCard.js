@@ -6,8 +6,8 @@ import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { createManualPlace } from '../../domain/places';
-import { getZoneCity } from '../../domain/zoneCatalog';
+import { createManualPlace } from '../../domain/places/places';
+import { getZoneCity } from '../../domain/time/zoneCatalog';
 import { radii, spacing } from '../../theme/tokens';
 import { ScenarioIllustration } from './ScenarioIllustration';
 

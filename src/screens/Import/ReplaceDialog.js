@@ -5,7 +5,7 @@ import { selectIsSyncEnabled } from '../../application/sync/syncSelectors';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Text } from '../../components/Text';
-import { RECORD_KINDS } from '../../domain/records';
+import { RECORD_KINDS } from '../../domain/records/records';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function ReplaceDialog({ summary, onConfirm, onCancel }) {

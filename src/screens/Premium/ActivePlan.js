@@ -9,7 +9,7 @@ import { StatusPill } from '../../components/StatusPill';
 import {
   getSubscriptionManagementUrl,
   isSubscription,
-} from '../../domain/premiumPlans';
+} from '../../domain/premium/premiumPlans';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 

@@ -6,7 +6,7 @@ import { selectEntitlementStatus } from '../../application/premium/premiumSelect
 import { Banner } from '../../components/Banner';
 import { HeroIcon } from '../../components/HeroIcon';
 import { Text } from '../../components/Text';
-import { OFFLINE_VALIDITY_DAYS } from '../../domain/entitlement';
+import { OFFLINE_VALIDITY_DAYS } from '../../domain/premium/entitlement';
 import { spacing } from '../../theme/tokens';
 
 /** In a shorter window, the icon would push a price out of view. */

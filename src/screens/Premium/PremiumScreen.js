@@ -9,7 +9,7 @@ import { NoteCard } from '../../components/NoteCard';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
-import { getDefaultOffer, listOffers } from '../../domain/premiumPlans';
+import { getDefaultOffer, listOffers } from '../../domain/premium/premiumPlans';
 import { ActivePlan } from './ActivePlan';
 import { OfferCard } from './OfferCard';
 import { PremiumFooter } from './PremiumFooter';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { isSubscription } from '../../domain/premiumPlans';
+import { isSubscription } from '../../domain/premium/premiumPlans';
 import { spacing } from '../../theme/tokens';
 
 function getNoticeKey(plan, activePlan) {

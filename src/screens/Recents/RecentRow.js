@@ -13,7 +13,7 @@ import {
   canRestore,
   describeRecord,
   getTarget,
-} from '../../domain/occurrences';
+} from '../../domain/occurrences/occurrences';
 import { spacing } from '../../theme/tokens';
 import { RestoreButton } from './RestoreButton';
 import { useTimesText } from './useTimesText';

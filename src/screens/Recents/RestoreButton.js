@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { restoreOccurrence } from '../../application/occurrenceThunks';
 import { Chip } from '../../components/Chip';
-import { getTarget } from '../../domain/occurrences';
+import { getTarget } from '../../domain/occurrences/occurrences';
 import { useUndoableDispatch } from '../../hooks/useUndoableDispatch';
 import { spacing } from '../../theme/tokens';
 

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectTimeContext } from '../../application/selectors';
-import { convertUtcToWallTime, getZoneAbbreviation } from '../../domain/zones';
+import {
+  convertUtcToWallTime,
+  getZoneAbbreviation,
+} from '../../domain/time/zones';
 import { useFormatters } from '../../hooks/useFormatters';
 
 function preventLineBreaks(text) {

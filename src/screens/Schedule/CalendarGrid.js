@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getMonthDay, getWeekday } from '../../domain/calendar';
-import { isInRange, listWeeks } from '../../domain/calendarPage';
+import { isInRange, listWeeks } from '../../domain/agenda/calendarPage';
+import { getMonthDay, getWeekday } from '../../domain/time/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { createStyles } from '../../theme/createStyles';

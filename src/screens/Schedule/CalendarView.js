@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectDevice } from '../../application/deviceSlice';
+import { selectDevice } from '../../application/device/deviceSlice';
 import { selectRangeAgenda } from '../../application/scheduleSelectors';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { findFirstUpcomingEntry } from '../../domain/agenda';
-import { addPages, getPageRange, isInRange } from '../../domain/calendarPage';
+import { findFirstUpcomingEntry } from '../../domain/agenda/agenda';
+import {
+  addPages,
+  getPageRange,
+  isInRange,
+} from '../../domain/agenda/calendarPage';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/tokens';
 import { AgendaList } from './AgendaList';

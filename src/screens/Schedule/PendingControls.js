@@ -8,7 +8,7 @@ import {
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { getTarget } from '../../domain/occurrences';
+import { getTarget } from '../../domain/occurrences/occurrences';
 import { useUndoableDispatch } from '../../hooks/useUndoableDispatch';
 import { createStyles } from '../../theme/createStyles';
 import { spacing, WRAPPING_ROW_STYLE } from '../../theme/tokens';

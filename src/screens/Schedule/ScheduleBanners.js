@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { requestNotificationPermission } from '../../application/notifications/alertThunks';
-import { refreshSchedule } from '../../application/refreshSchedule';
-import { selectAlertProblem } from '../../application/scheduleSelectors';
 import {
   selectTravel,
   zoneNoticeDismissed,
-} from '../../application/travelSlice';
+} from '../../application/device/travelSlice';
+import { requestNotificationPermission } from '../../application/notifications/alertThunks';
+import { refreshSchedule } from '../../application/refreshSchedule';
+import { selectAlertProblem } from '../../application/scheduleSelectors';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../hooks/useServices';
 import { SyncBanners } from './SyncBanners';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getZoneCity } from '../../domain/zoneCatalog';
-import { getZoneAbbreviation } from '../../domain/zones';
+import { getZoneCity } from '../../domain/time/zoneCatalog';
+import { getZoneAbbreviation } from '../../domain/time/zones';
 import { useTimeContext } from '../../hooks/useTimeContext';
 
 export function useDeviceZoneNames() {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectAlertCheckSummary } from '../../application/alertCheckSelectors';
+import { selectAlertCheckSummary } from '../../application/notifications/alertCheckSelectors';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
 

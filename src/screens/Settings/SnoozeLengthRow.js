@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SNOOZE_CHOICES_MIN } from '../../domain/fieldSchemas';
+import { SNOOZE_CHOICES_MIN } from '../../domain/records/fieldSchemas';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DialogRow } from './DialogRow';
 import { DurationPicker } from './DurationPicker';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
-import { findClockChangeConflict } from '../../../domain/schedulePreview';
-import { getZoneCity } from '../../../domain/zoneCatalog';
-import { getZoneAbbreviation } from '../../../domain/zones';
+import { findClockChangeConflict } from '../../../domain/editor/schedulePreview';
+import { getZoneCity } from '../../../domain/time/zoneCatalog';
+import { getZoneAbbreviation } from '../../../domain/time/zones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useToday } from '../../../hooks/useToday';

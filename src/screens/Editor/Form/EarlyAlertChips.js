@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
+import { createNumberSet, toggleNumber } from '../../../domain/numberSet';
 import {
   EARLY_OFFSET_CHOICES_MIN,
   MAX_EARLY_ALERT_COUNT,
-} from '../../../domain/fieldSchemas';
-import { createNumberSet, toggleNumber } from '../../../domain/numberSet';
+} from '../../../domain/records/fieldSchemas';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 /** Edits `value`, a list of early alert offsets in minutes. */

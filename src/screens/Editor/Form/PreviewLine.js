@@ -1,7 +1,7 @@
 import { Trans } from 'react-i18next';
 
 import { Text } from '../../../components/Text';
-import { convertUtcToWallTime } from '../../../domain/zones';
+import { convertUtcToWallTime } from '../../../domain/time/zones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 

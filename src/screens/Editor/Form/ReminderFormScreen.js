@@ -2,7 +2,7 @@ import { Controller, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { saveReminderWithPlace } from '../../../application/placeThunks';
+import { saveReminderWithPlace } from '../../../application/places/placeThunks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/FormTextField';
@@ -11,7 +11,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import {
   MAX_NOTES_LENGTH,
   MAX_TITLE_LENGTH,
-} from '../../../domain/fieldSchemas';
+} from '../../../domain/records/fieldSchemas';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { EarlyAlertChips } from './EarlyAlertChips';
 import { OptionsCard } from './OptionsCard';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../../components/PickerField';
-import { getZoneCity } from '../../../domain/zoneCatalog';
-import { getZoneAbbreviation } from '../../../domain/zones';
+import { getZoneCity } from '../../../domain/time/zoneCatalog';
+import { getZoneAbbreviation } from '../../../domain/time/zones';
 import { useOffsetText } from '../useOffsetText';
 import { useOpenScreen } from './useOpenScreen';
 

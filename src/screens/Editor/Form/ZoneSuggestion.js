@@ -2,8 +2,8 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow';
-import { suggestPlaceZone } from '../../../domain/places';
-import { getZoneCity } from '../../../domain/zoneCatalog';
+import { suggestPlaceZone } from '../../../domain/places/places';
+import { getZoneCity } from '../../../domain/time/zoneCatalog';
 import { createStyles } from '../../../theme/createStyles';
 import { radii } from '../../../theme/tokens';
 import { useFormSchedule, useSetFields } from '../formHooks';

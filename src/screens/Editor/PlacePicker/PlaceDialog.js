@@ -5,12 +5,12 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FormTextField } from '../../../components/FormTextField';
+import { placeFormSchema } from '../../../domain/editor/formSchemas';
+import { hasCoordinates } from '../../../domain/places/places';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_PLACE_NAME_LENGTH,
-} from '../../../domain/fieldSchemas';
-import { placeFormSchema } from '../../../domain/formSchemas';
-import { hasCoordinates } from '../../../domain/places';
+} from '../../../domain/records/fieldSchemas';
 
 const resolver = joiResolver(placeFormSchema);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 
-import { selectSavedPlaces } from '../../../application/placeSelectors';
+import { selectSavedPlaces } from '../../../application/places/placeSelectors';
 import { Banner } from '../../../components/Banner';
 import { LoadingState } from '../../../components/LoadingState';
 import { StackHeader } from '../../../components/StackHeader';
@@ -11,7 +11,7 @@ import {
   createManualPlace,
   listPlaceSections,
   MAX_PLACE_QUERY_LENGTH,
-} from '../../../domain/places';
+} from '../../../domain/places/places';
 import { useFormPlace, useSetFields } from '../formHooks';
 import { PickerScreen } from '../PickerScreen';
 import { EmptyPlaceList } from './EmptyPlaceList';

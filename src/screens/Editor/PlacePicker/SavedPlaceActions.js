@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectPlaceReminderCount } from '../../../application/placeSelectors';
-import { deletePlace, editPlace } from '../../../application/placeThunks';
+import { selectPlaceReminderCount } from '../../../application/places/placeSelectors';
+import {
+  deletePlace,
+  editPlace,
+} from '../../../application/places/placeThunks';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { searchPlaces } from '../../../application/placeThunks';
+import { searchPlaces } from '../../../application/places/placeThunks';
 import { useServices } from '../../../hooks/useServices';
 
 const DEBOUNCE_MS = 250;

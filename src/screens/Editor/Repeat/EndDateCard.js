@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { suggestEndDate } from '../../../domain/recurrenceEditing';
+import { suggestEndDate } from '../../../domain/editor/recurrenceEditing';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/tokens';
 import { DateTimeField } from '../DateTimeField';

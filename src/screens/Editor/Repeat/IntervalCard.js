@@ -6,7 +6,7 @@ import { FieldError } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { isValidInterval } from '../../../domain/recurrenceEditing';
+import { isValidInterval } from '../../../domain/editor/recurrenceEditing';
 import { spacing } from '../../../theme/tokens';
 
 /** Reads full-width digits too. An empty field is the invalid interval 0. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LAST_DAY_FIELDS } from '../../../domain/recurrenceEditing';
+import { LAST_DAY_FIELDS } from '../../../domain/editor/recurrenceEditing';
 import { DayCell, DayGrid } from './DayGrid';
 
 const MONTH_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);

@@ -7,7 +7,7 @@ import { listDueTimes } from '../../../domain/recurrence';
 import {
   convertUtcToWallTime,
   getZoneAbbreviation,
-} from '../../../domain/zones';
+} from '../../../domain/time/zones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useToday } from '../../../hooks/useToday';

@@ -6,8 +6,8 @@ import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
-import { FREQUENCIES } from '../../../domain/fieldSchemas';
-import { changeFrequency } from '../../../domain/recurrenceEditing';
+import { changeFrequency } from '../../../domain/editor/recurrenceEditing';
+import { FREQUENCIES } from '../../../domain/records/fieldSchemas';
 import {
   useFormSchedule,
   useRecurrenceErrors,

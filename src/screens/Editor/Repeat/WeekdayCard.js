@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectDevice } from '../../../application/deviceSlice';
+import { selectDevice } from '../../../application/device/deviceSlice';
 import { toggleNumber } from '../../../domain/numberSet';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { DayCell, DayGrid } from './DayGrid';

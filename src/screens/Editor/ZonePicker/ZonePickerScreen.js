@@ -8,8 +8,8 @@ import { StackHeader } from '../../../components/StackHeader';
 import {
   isZoneChoiceSelected,
   listZoneSections,
-} from '../../../domain/zoneChoices';
-import { preloadZoneSearch } from '../../../domain/zoneSearch';
+} from '../../../domain/time/zoneChoices';
+import { preloadZoneSearch } from '../../../domain/time/zoneSearch';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { useFormSchedule, useSetFields } from '../formHooks';
 import { PickerScreen } from '../PickerScreen';

@@ -5,11 +5,11 @@ import { DayNightIcon } from '../../../components/DayNightIcon';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { getZoneCity, getZoneCountry } from '../../../domain/zoneCatalog';
+import { getZoneCity, getZoneCountry } from '../../../domain/time/zoneCatalog';
 import {
   convertUtcToWallTime,
   getZoneAbbreviation,
-} from '../../../domain/zones';
+} from '../../../domain/time/zones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTimeContext } from '../../../hooks/useTimeContext';
 import { spacing } from '../../../theme/tokens';

@@ -1,0 +1,88 @@
+/** Each function returns the changes that one user action makes. */
+import { applyUserEdit, formatInstant } from '../records/records';
+import { MINUTE_MS } from '../time/calendar';
+import { createOccurrenceRecord, UPCOMING_FIELDS } from './occurrenceRecord';
+import {
+  canRestore,
+  findNextOccurrence,
+  findOccurrence,
+  getLiveReminder,
+  isDeleted,
+  isResolved,
+} from './occurrences';
+
+/** The record of `occurrence`, created or revived if it has no live one. */
+function getEditableRecord({ record, reminder, wallDate }, deviceZone) {
+  if (!record) {
+    return createOccurrenceRecord(reminder, wallDate, deviceZone);
+  }
+  // The server empties the text of a tombstone.
+  return record.deleted && reminder
+    ? { ...record, titleSnapshot: reminder.title, deleted: false }
+    : record;
+}
+
+function editOccurrences(occurrences, fields, { nowMs, deviceZone }) {
+  return {
+    occurrences: occurrences.map(occurrence =>
+      applyUserEdit(getEditableRecord(occurrence, deviceZone), fields, nowMs),
+    ),
+  };
+}
+
+function resolveOccurrences(occurrences, status, context) {
+  const resolvedAt = formatInstant(context.nowMs);
+  const fields = { status, resolvedAt, snoozedUntil: null };
+  return editOccurrences(occurrences, fields, context);
+}
+
+function listLiveOccurrences(records, targets, context) {
+  return targets
+    .map(target => findOccurrence(records, target, context))
+    .filter(occurrence => occurrence && !isDeleted(occurrence));
+}
+
+function listUnresolvedOccurrences(records, targets, context) {
+  return listLiveOccurrences(records, targets, context).filter(
+    occurrence => !isResolved(occurrence),
+  );
+}
+
+export function planDone(records, target, context) {
+  const occurrences = listLiveOccurrences(records, [target], context).filter(
+    occurrence => occurrence.status !== 'done',
+  );
+  return resolveOccurrences(occurrences, 'done', context);
+}
+
+export function planDismissal(records, targets, context) {
+  const occurrences = listUnresolvedOccurrences(records, targets, context);
+  return resolveOccurrences(occurrences, 'dismissed', context);
+}
+
+export function planSkip(records, reminderId, context) {
+  const reminder = getLiveReminder(records, reminderId);
+  const next =
+    reminder?.recurrence && findNextOccurrence(records, reminder, context);
+  return next ? resolveOccurrences([next], 'skipped', context) : {};
+}
+
+export function planSnooze(records, { target, snoozeMin }, context) {
+  const occurrences = listUnresolvedOccurrences(records, [target], context);
+  const snoozedUntil = formatInstant(context.nowMs + snoozeMin * MINUTE_MS);
+  return editOccurrences(occurrences, { snoozedUntil }, context);
+}
+
+/** Resets a future occurrence that is skipped or done, so that it alerts. */
+export function planRestore(records, target, context) {
+  const occurrence = findOccurrence(records, target, context);
+  return occurrence && canRestore(occurrence, context)
+    ? editOccurrences([occurrence], UPCOMING_FIELDS, context)
+    : {};
+}
+
+export function planOccurrenceDeletion(records, targets, context) {
+  const occurrences = listLiveOccurrences(records, targets, context);
+  const fields = { deleted: true, snoozedUntil: null };
+  return editOccurrences(occurrences, fields, context);
+}
