@@ -36,13 +36,13 @@ export function shareBackup() {
   };
 }
 
-async function parseBackup(text, { onProgress, signal }) {
+async function parseBackup(device, text, { onProgress, signal }) {
   const { exportedAt, recordCount, valuesByKind } = parseBackupEnvelope(text);
   const backup = { exportedAt };
   let parsedCount = 0;
   for (const kind of RECORD_KINDS) {
     const entries = valuesByKind[kind].entries();
-    backup[kind] = await mapInTimeSlices(entries, ([index, value]) => {
+    backup[kind] = await mapInTimeSlices(device, entries, ([index, value]) => {
       if (signal?.aborted) {
         throw new Error(`backup parsing aborted: parsedCount=${parsedCount}`);
       }
@@ -65,9 +65,9 @@ async function parseBackup(text, { onProgress, signal }) {
  * @param {{ onProgress?: (fraction: number) => void, signal?: AbortSignal }} [options]
  */
 export function readBackup(file, options = {}) {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState, { clock, device }) => {
     assertBackupSize(file.byteCount);
-    const backup = await parseBackup(await file.readText(), options);
+    const backup = await parseBackup(device, await file.readText(), options);
     const records = selectRecords(getState());
     const context = readTimeContext(getState(), clock);
     return { backup, summary: summarizeImport(records, backup, context) };

@@ -52,7 +52,7 @@ function createInitialState(services) {
 export function createAppStore(services) {
   const extra = {
     ...services,
-    persistence: createPersistence(services.keyValueStore, () => store),
+    persistence: createPersistence(services, () => store),
     alertScheduler: createAlertScheduler(services, () => store.getState()),
     syncRunner: createSyncRunner(services, () => store),
   };

@@ -13,11 +13,11 @@ import {
 const ROOT_SLICES = ['settings', 'travel', 'sync', 'entitlement', 'feedback'];
 
 /**
- * Connects a store to `keyValueStore`. After a failed read, redux-persist would
+ * Connects a store to device storage. After a failed read, redux-persist would
  * overwrite the stored data with the initial state. It is therefore started
  * only once the state has been read and migrated.
  */
-export function createPersistence(keyValueStore, getStore) {
+export function createPersistence(services, getStore) {
   let storedState;
   let migratedState;
   let persistor = null;
@@ -25,7 +25,7 @@ export function createPersistence(keyValueStore, getStore) {
 
   const writer = createRetryingWriter({
     async write(state) {
-      await writeState(keyValueStore, state, storedState);
+      await writeState(services, state, storedState);
       storedState = state;
     },
     onAttempt: hasFailed => getStore().dispatch(writeAttempted(hasFailed)),
@@ -56,7 +56,7 @@ export function createPersistence(keyValueStore, getStore) {
 
   async function readAndStart() {
     try {
-      storedState = await readState(keyValueStore);
+      storedState = await readState(services.keyValueStore);
       migratedState = storedState && (await migrateState(storedState));
     } catch {
       storedState = undefined;

@@ -7,6 +7,7 @@ import { isPlainObject } from '@reduxjs/toolkit';
 
 import { mapRecordKinds, RECORD_KINDS } from '../../domain/records/records';
 import { SHARD_KEYS } from '../../domain/records/recordTable';
+import { mapInTimeSlices } from '../timeSlicing';
 
 /** The slices that consist of one record table for each record kind. */
 export const SHARDED_SLICES = ['records', 'outbox', 'quarantine'];
@@ -84,11 +85,15 @@ export async function readState(keyValueStore) {
  * Writes the values that differ from `previousState` in one transaction, or all
  * values when `previousState` is undefined.
  */
-export async function writeState(keyValueStore, state, previousState) {
+export async function writeState(
+  { device, keyValueStore },
+  state,
+  previousState,
+) {
   const shardKeys = previousState
     ? listChangedShardKeys(state, previousState)
     : SHARD_KEYS;
-  const entries = shardKeys.map(shardKey => [
+  const entries = await mapInTimeSlices(device, shardKeys, shardKey => [
     getStorageKey(shardKey),
     encodeShard(state, shardKey),
   ]);

@@ -48,11 +48,11 @@ async function downloadRecords(api, account, startPosition) {
   return { changes, position };
 }
 
-async function validateRecords(changes, records, context) {
+async function validateRecords(device, changes, records, context) {
   const valid = mapRecordKinds(() => []);
   const invalid = mapRecordKinds(() => []);
   for (const kind of RECORD_KINDS) {
-    await mapInTimeSlices(changes[kind], record => {
+    await mapInTimeSlices(device, changes[kind], record => {
       // A device also pulls what it has pushed, which needs no validation.
       const storedRecord = getRecord(records[kind], record.id);
       const parsedRecord = isCopyOf(record, storedRecord)
@@ -64,12 +64,12 @@ async function validateRecords(changes, records, context) {
   return { valid, invalid };
 }
 
-function advanceReminders({ reminders, occurrences }, context) {
+function advanceReminders(device, { reminders, occurrences }, context) {
   const occurrencesByReminderId = new Map(reminders.map(({ id }) => [id, []]));
   for (const record of occurrences) {
     occurrencesByReminderId.get(record.reminderId)?.push(record);
   }
-  return mapInTimeSlices(reminders, reminder =>
+  return mapInTimeSlices(device, reminders, reminder =>
     advancePastOccurrences(
       reminder,
       occurrencesByReminderId.get(reminder.id),
@@ -101,7 +101,7 @@ function applyPull(pulled, position) {
  * Resolves to the records as they were just before the merge.
  */
 export function pullChanges(account) {
-  return async (dispatch, getState, { api, clock }) => {
+  return async (dispatch, getState, { api, clock, device }) => {
     const { changes, position } = await downloadRecords(
       api,
       account,
@@ -109,8 +109,13 @@ export function pullChanges(account) {
     );
     const records = selectRecords(getState());
     const context = readTimeContext(getState(), clock);
-    const { valid, invalid } = await validateRecords(changes, records, context);
-    const reminders = await advanceReminders(valid, context);
+    const { valid, invalid } = await validateRecords(
+      device,
+      changes,
+      records,
+      context,
+    );
+    const reminders = await advanceReminders(device, valid, context);
     account.assertSyncing();
     const previousRecords = selectRecords(getState());
     dispatch(applyPull({ valid: { ...valid, reminders }, invalid }, position));
