@@ -51,7 +51,7 @@ function listImportsOutside(directories, allowedPrefixes) {
 it('resolves a relative import to its project path', () => {
   expect(listImports(['src/application'])).toContainEqual({
     file: 'src/application/selectors.js',
-    target: 'src/domain/records',
+    target: 'src/domain/records/records',
   });
 });
 
