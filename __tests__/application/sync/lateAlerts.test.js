@@ -1,9 +1,15 @@
+import { selectAlertStatus } from '../../../src/application/notifications/alertStatusSlice';
+import {
+  markOccurrenceDone,
+  restoreOccurrence,
+} from '../../../src/application/occurrenceThunks';
 import {
   pauseReminder,
   resumeReminder,
   saveReminder,
 } from '../../../src/application/reminderThunks';
-import { buildDraft, buildReminder } from '../../../test/builders';
+import { undoUserAction } from '../../../src/application/userAction';
+import { buildDraft, buildReminder, buildTarget } from '../../../test/builders';
 import {
   launchLinkedPhone,
   launchSyncedPhone,
@@ -11,10 +17,12 @@ import {
   syncPhones,
 } from '../../../test/syncedPhones';
 
+const FIRST_TARGET = buildTarget(buildReminder(), '2027-03-10');
+
 let phone;
 let tablet;
 
-function listRungTimes(device) {
+function listDeliveredTimes(device) {
   return device.services.notifier.state.delivered.map(({ fireAtMs }) =>
     new Date(fireAtMs).toISOString().slice(11, 16),
   );
@@ -46,14 +54,30 @@ describe('a reminder that another device moved to 05:00Z', () => {
     await reconnectPhoneAt('2027-03-10T05:02Z');
     await syncPhones(phone);
 
-    expect(listRungTimes(phone)).toEqual(['05:00']);
+    expect(listDeliveredTimes(phone)).toEqual(['05:00']);
     expect(phone.services.notifier.getDisplayed()).toHaveLength(1);
+  });
+
+  it('reports a notification that fails to display', async () => {
+    // In the background, no live update starts an additional refill.
+    await phone.services.device.setForeground(false);
+    jest
+      .spyOn(phone.services.notifier, 'schedule')
+      .mockImplementation(async notifications =>
+        notifications
+          .filter(({ fireAtMs }) => fireAtMs <= phone.services.clock.getNowMs())
+          .map(({ id }) => id),
+      );
+
+    await reconnectPhoneAt('2027-03-10T05:02Z');
+
+    expect(phone.select(selectAlertStatus).hasSchedulingFailed).toBe(true);
   });
 
   it('does not ring when it is pulled over an hour late', async () => {
     await reconnectPhoneAt('2027-03-10T06:01Z');
 
-    expect(listRungTimes(phone)).toEqual([]);
+    expect(listDeliveredTimes(phone)).toEqual([]);
   });
 
   it('does not ring when it is already done', async () => {
@@ -62,7 +86,7 @@ describe('a reminder that another device moved to 05:00Z', () => {
 
     await reconnectPhoneAt('2027-03-10T05:02Z');
 
-    expect(listRungTimes(phone)).toEqual([]);
+    expect(listDeliveredTimes(phone)).toEqual([]);
   });
 
   it('does not ring on a device that links afterwards', async () => {
@@ -72,7 +96,7 @@ describe('a reminder that another device moved to 05:00Z', () => {
       now: '2027-03-10T05:02Z',
     });
 
-    expect(listRungTimes(newPhone)).toEqual([]);
+    expect(listDeliveredTimes(newPhone)).toEqual([]);
   });
 });
 
@@ -81,7 +105,7 @@ it('does not ring again for a reminder that was only renamed', async () => {
 
   await reconnectPhoneAt('2027-03-10T07:02Z');
 
-  expect(listRungTimes(phone)).toEqual(['07:00']);
+  expect(listDeliveredTimes(phone)).toEqual(['07:00']);
 });
 
 it('does not ring for a time that passed before a resume', async () => {
@@ -93,5 +117,27 @@ it('does not ring for a time that passed before a resume', async () => {
   await tablet.dispatch(resumeReminder(buildDraft().id));
   await syncPhones(tablet);
 
-  expect(listRungTimes(phone)).toEqual([]);
+  expect(listDeliveredTimes(phone)).toEqual([]);
+});
+
+it('rings for an occurrence that another device restored before its due time', async () => {
+  await tablet.dispatch(markOccurrenceDone(FIRST_TARGET));
+  await reconnectPhoneAt('2027-03-09T12:00Z');
+  await setConnected(phone, false);
+  await tablet.dispatch(restoreOccurrence(FIRST_TARGET));
+
+  await reconnectPhoneAt('2027-03-10T07:02Z');
+
+  expect(listDeliveredTimes(phone)).toEqual(['07:00']);
+});
+
+it('does not ring again when another device undoes Done after the alert', async () => {
+  await tablet.advanceTo('2027-03-10T07:01Z');
+  const snapshot = await tablet.dispatch(markOccurrenceDone(FIRST_TARGET));
+  await reconnectPhoneAt('2027-03-10T07:01Z');
+
+  await tablet.dispatch(undoUserAction(snapshot));
+  await syncPhones(tablet);
+
+  expect(listDeliveredTimes(phone)).toEqual(['07:00']);
 });

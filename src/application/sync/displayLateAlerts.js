@@ -16,9 +16,10 @@ export function displayLateAlerts(previousRecords) {
     if (alerts.length === 0) {
       return;
     }
-    try {
-      await notifier.schedule(alerts.map(selectNotificationBuilder(state)));
-    } catch {
+    const failedIds = await notifier
+      .schedule(alerts.map(selectNotificationBuilder(state)))
+      .catch(() => alerts.map(alert => alert.id));
+    if (failedIds.length > 0) {
       dispatch(alertStatusChanged({ hasSchedulingFailed: true }));
     }
   };

@@ -20,7 +20,7 @@ import { MINUTE_MS } from '../time/calendar';
  * @property {import('../occurrences/occurrences').Occurrence} occurrence
  */
 
-function createDueAlert(occurrence) {
+export function createDueAlert(occurrence) {
   const id = `${occurrence.id}:due`;
   return { id, kind: 'due', fireAtMs: occurrence.dueMs, occurrence };
 }

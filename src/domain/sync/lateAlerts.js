@@ -1,11 +1,11 @@
-import { canAlert, listOccurrenceAlerts } from '../alerts/alerts';
+import { canAlert, createDueAlert } from '../alerts/alerts';
 import {
   describeDueDate,
   findOccurrence,
   getTarget,
+  isResolved,
 } from '../occurrences/occurrences';
 import { isLive } from '../records/records';
-import { getRecord } from '../records/recordTable';
 import { listDueDates } from '../recurrence';
 import {
   getSchedule,
@@ -25,24 +25,31 @@ function listRecentUnresolvedOccurrences(records, reminder, context) {
     .filter(occurrence => isLive(occurrence.record) && canAlert(occurrence));
 }
 
+/** Whether `records` had a due alert for `target` until its due time. */
+function hadDueAlert(records, target, context) {
+  const occurrence = findOccurrence(records, target, context);
+  if (!occurrence) {
+    return false;
+  }
+  return (
+    !isResolved(occurrence) ||
+    Date.parse(occurrence.record.resolvedAt) >= occurrence.dueMs
+  );
+}
+
 /**
- * The due alerts of the last hour that this device never scheduled, because it
- * learned of their occurrences only from the pull between `previousRecords` and
- * the reconciled `records`.
+ * The due alerts of the last hour that this device never scheduled, because the
+ * pull between `previousRecords` and the reconciled `records` added or restored
+ * their occurrences.
  */
 export function listLateAlerts(previousRecords, records, context) {
   return listActiveReminders(records.reminders)
-    .filter(
-      reminder =>
-        reminder !== getRecord(previousRecords.reminders, reminder.id),
-    )
     .flatMap(reminder =>
       listRecentUnresolvedOccurrences(records, reminder, context),
     )
     .filter(
       occurrence =>
-        !findOccurrence(previousRecords, getTarget(occurrence), context),
+        !hadDueAlert(previousRecords, getTarget(occurrence), context),
     )
-    .flatMap(listOccurrenceAlerts)
-    .filter(alert => alert.kind === 'due');
+    .map(createDueAlert);
 }
