@@ -8,6 +8,7 @@ import {
   selectIsAppUpdateNeeded,
   selectSyncStatus,
 } from '../../../src/application/sync/syncSelectors';
+import { buildBackupText, replaceWithText } from '../../../test/backups';
 import {
   buildDraft,
   buildId,
@@ -68,6 +69,19 @@ it('pushes the unknown fields of a reminder back after an edit', async () => {
 
   expect((await readServerRecords()).reminders).toMatchObject([
     { title: 'Renamed', color: 'red', recurrence },
+  ]);
+});
+
+it('keeps the unknown fields of a reminder through Replace with a newer version', async () => {
+  await pushFromOtherDevice({ reminders: [buildReminder({ color: 'red' })] });
+  const reminders = [
+    buildReminder({ title: 'Imported', updatedAt: '2027-03-09T08:30:00.000Z' }),
+  ];
+
+  await replaceWithText(phone, buildBackupText({ reminders }));
+
+  expect(phone.select(selectReminders)).toMatchObject([
+    { title: 'Imported', color: 'red' },
   ]);
 });
 

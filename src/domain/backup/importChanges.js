@@ -13,8 +13,13 @@ import { getRecord, listRecords } from '../records/recordTable';
 import { yieldsOccurrence } from '../reminders/reminderSchedule';
 import { normalizeBackup } from './normalization';
 
-function isNewer(imported, local) {
+function supersedesLocal(imported, local) {
   return local === undefined || imported.updatedAt > local.updatedAt;
+}
+
+/** The newer version, with any fields that `local` has from a newer release. */
+function mergeVersions(imported, local) {
+  return supersedesLocal(imported, local) ? { ...local, ...imported } : local;
 }
 
 function listAbsentRecords(localRecords, importedRecords) {
@@ -28,8 +33,8 @@ export function planMerge(records, backup, context) {
   return mapRecordKinds(kind =>
     imported[kind].flatMap(record => {
       const local = getRecord(records[kind], record.id);
-      // `local` may have synced fields from a newer release.
-      return isNewer(record, local) ? [{ ...local, ...record }] : [];
+      const merged = mergeVersions(record, local);
+      return merged === local ? [] : [merged];
     }),
   );
 }
@@ -39,14 +44,15 @@ function getRemovalFields(records, kind, record, context) {
   if (kind !== 'occurrences') {
     return record.deleted ? null : { deleted: true };
   }
-  const { dueMs, reminder, title } = describeRecord(records, record, context);
-  const isAwaited =
+  const { dueMs, reminder } = describeRecord(records, record, context);
+  const isNextToGenerate =
     yieldsOccurrence(reminder, record.id, record.wallDate) &&
     reminder.nextWallDate === record.wallDate;
-  // A tombstone would keep these occurrences from being generated. `title` is
-  // empty only for a synced tombstone whose reminder is deleted too.
-  if ((isAwaited || dueMs > context.nowMs) && title !== '') {
-    return { ...UPCOMING_FIELDS, titleSnapshot: title };
+  // Empty only for a synced tombstone whose reminder is deleted too.
+  const titleSnapshot = reminder?.title ?? record.titleSnapshot;
+  // A tombstone would keep these occurrences from being generated.
+  if ((isNextToGenerate || dueMs > context.nowMs) && titleSnapshot !== '') {
+    return { ...UPCOMING_FIELDS, titleSnapshot };
   }
   return record.deleted ? null : { deleted: true, snoozedUntil: null };
 }
@@ -64,8 +70,7 @@ export function planReplace(records, backup, context) {
   return mapRecordKinds(kind => {
     const changes = imported[kind].map(record => {
       const local = getRecord(records[kind], record.id);
-      const latest = isNewer(record, local) ? record : local;
-      return applyUserEdit(latest, record, nowMs);
+      return applyUserEdit(mergeVersions(record, local), record, nowMs);
     });
     const localRecords = listRecords(records[kind]);
     for (const local of listAbsentRecords(localRecords, imported[kind])) {
@@ -87,14 +92,14 @@ export function planReplace(records, backup, context) {
 function getMergeOutcome(imported, local) {
   if (isLive(local)) {
     if (imported.deleted) {
-      return isNewer(imported, local) ? 'deleted' : null;
+      return supersedesLocal(imported, local) ? 'deleted' : null;
     }
-    return isNewer(imported, local) ? 'updated' : 'unchanged';
+    return supersedesLocal(imported, local) ? 'updated' : 'unchanged';
   }
   if (imported.deleted) {
     return null;
   }
-  return isNewer(imported, local) ? 'added' : 'staysDeleted';
+  return supersedesLocal(imported, local) ? 'added' : 'staysDeleted';
 }
 
 function summarizeKind(localTable, importedRecords) {
@@ -112,14 +117,14 @@ function summarizeKind(localTable, importedRecords) {
     }
   }
   const liveRecords = importedRecords.filter(isLive);
-  const lostRecords = listAbsentRecords(
+  const deletedRecords = listAbsentRecords(
     listLiveRecords(localTable),
     liveRecords,
   );
   return {
     recordCount: liveRecords.length,
     mergeCounts,
-    replaceDeletionCount: lostRecords.length,
+    replaceDeletionCount: deletedRecords.length,
   };
 }
 
