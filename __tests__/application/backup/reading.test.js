@@ -143,6 +143,11 @@ it.each([
     { ...REMINDER, updatedAt: '9999-12-31T23:59:59.999Z' },
   ],
   ['occurrences', 'dueUtc', { ...OCCURRENCE, dueUtc: '2027-03-08T02:30:00' }],
+  [
+    'occurrences',
+    'dueUtc',
+    { ...OCCURRENCE, dueUtc: '9999-12-31T00:00Z', wallDate: undefined },
+  ],
   ['occurrences', 'status', { ...OCCURRENCE, status: 'lost' }],
   ['places', 'lat', { ...PLACE, lat: 91 }],
   ['places', '', null],

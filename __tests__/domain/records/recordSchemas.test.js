@@ -25,6 +25,7 @@ it.each([
   ['notes', 'a\0b'],
   ['tz', 'Mars/Olympus'],
   ['wallDate', '2027-02-29'],
+  ['wallDate', '1000-01-01'],
   ['wallDate', '9999-12-31'],
   ['wallTime', '24:00'],
   ['earlyOffsetsMin', [4]],
@@ -42,6 +43,7 @@ it.each([
   ['updatedAt', '2027-02-30T08:00:00.000Z'],
   ['updatedAt', '2027-03-09T25:00:00.000Z'],
   ['updatedAt', '2027-03-09T08:00:60.000Z'],
+  ['updatedAt', '1000-01-01T01:00:00+09:00'],
   ['updatedAt', '9999-12-31T23:00:00-09:00'],
 ])('rejects %s %j', (field, value) => {
   const { error } = validateReminder({ [field]: value });

@@ -1,7 +1,6 @@
-import { instantSchema } from '../records/fieldSchemas';
+import { instantSchema, isStorableDate } from '../records/fieldSchemas';
 import { mapRecordKinds, RECORD_KINDS } from '../records/records';
 import { RECORD_SCHEMAS } from '../records/recordSchemas';
-import { isValidDate } from '../time/calendar';
 import { resolveZoneId } from '../time/zoneCatalog';
 import {
   assertRecordCount,
@@ -69,7 +68,7 @@ function findOutOfRangeField(record) {
   if (record.updatedAt > MAX_UPDATED_AT) {
     return 'updatedAt';
   }
-  return record.dueUtc && !isValidDate(record.wallDate) ? 'dueUtc' : null;
+  return record.dueUtc && !isStorableDate(record.wallDate) ? 'dueUtc' : null;
 }
 
 /**

@@ -18,8 +18,8 @@ export const EARLY_OFFSET_CHOICES_MIN = [
 export const SNOOZE_CHOICES_MIN = [5, 10, 30, 60];
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
 
-// In every zone, a time on these dates has a four-digit year in UTC.
-const MIN_DATE = '0001-01-01';
+// In every zone, a time on these dates has a UTC year from 1000 to 9999.
+const MIN_DATE = '1000-01-02';
 const MAX_DATE = '9999-12-30';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
@@ -51,7 +51,7 @@ function normalizeInstant(text) {
     `${date}T${time}:${seconds}.${milliseconds}${offset}`,
   );
   const utcYear = new Date(instantMs).getUTCFullYear();
-  return utcYear >= 0 && utcYear <= 9999 ? formatInstant(instantMs) : null;
+  return utcYear >= 1000 && utcYear <= 9999 ? formatInstant(instantMs) : null;
 }
 
 export function createTextSchema(limit) {
@@ -69,10 +69,12 @@ export const idSchema = Joi.string().custom((id, helpers) =>
   UUID_PATTERN.test(id) ? id.toLowerCase() : helpers.error('any.invalid'),
 );
 
+export function isStorableDate(date) {
+  return isValidDate(date) && date >= MIN_DATE && date <= MAX_DATE;
+}
+
 export const dateSchema = Joi.string().custom((date, helpers) =>
-  isValidDate(date) && date >= MIN_DATE && date <= MAX_DATE
-    ? date
-    : helpers.error('any.invalid'),
+  isStorableDate(date) ? date : helpers.error('any.invalid'),
 );
 
 export const timeSchema = Joi.string().pattern(TIME_PATTERN);
