@@ -74,6 +74,20 @@ describe('saveReminder', () => {
     expect(phone.services.notifier.getDisplayed()).toEqual([]);
   });
 
+  it('keeps displaying a snooze that was set after rescheduling a one-off', async () => {
+    const phone = await launchWithSnoozedOccurrence({ recurrence: null });
+    await phone.dispatch(
+      saveReminder(buildDraft({ recurrence: null, wallTime: '08:30' })),
+    );
+
+    await phone.dispatch(snoozeOccurrence(firstTarget, 5));
+    await phone.advanceTo('2027-03-10T07:10Z');
+
+    expect(phone.services.notifier.getDisplayed()).toMatchObject([
+      { kind: 'snooze' },
+    ]);
+  });
+
   it('keeps the snooze when only the notes change', async () => {
     const phone = await launchWithSnoozedOccurrence({ recurrence: null });
 
