@@ -19,6 +19,7 @@ const TEXT_PAIRS = [
   ),
   ...Object.values(tones),
   { foreground: 'onPrimary', background: 'primary' },
+  { foreground: 'onBadge', background: 'badge' },
   { foreground: 'onSurface', background: 'primaryContainer' },
 ];
 
@@ -54,6 +55,12 @@ describe.each(THEME_IDS)('%s', id => {
     );
 
     expect(lowContrastPairs).toEqual([]);
+  });
+
+  it('has a contrast of at least 3:1 for the day icon on a card', () => {
+    expect(
+      getContrastRatio(colors.dayIcon, colors.surface),
+    ).toBeGreaterThanOrEqual(3);
   });
 
   it('replaces every default Paper color', () => {

@@ -1,10 +1,12 @@
 import { isDaytime } from '../domain/time/hourBands';
 import { Icon } from './Icon';
 
-export function DayNightIcon({ time, size = 14 }) {
+const SIZE = 14;
+
+export function DayNightIcon({ time }) {
   return isDaytime(time) ? (
-    <Icon name="white-balance-sunny" size={size} color="warning" />
+    <Icon name="white-balance-sunny" size={SIZE} color="dayIcon" />
   ) : (
-    <Icon name="moon-waning-crescent" size={size} color="primary" />
+    <Icon name="moon-waning-crescent" size={SIZE} color="primary" />
   );
 }

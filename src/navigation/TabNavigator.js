@@ -87,9 +87,10 @@ const useStyles = createStyles(({ colors }) => ({
   hiddenBar: { display: 'none' },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
   badge: {
+    end: -9,
     fontFamily: fontFamilies.bold,
     fontSize: 11,
-    color: colors.surface,
-    backgroundColor: colors.warning,
+    color: colors.onBadge,
+    backgroundColor: colors.badge,
   },
 }));

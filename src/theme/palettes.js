@@ -6,6 +6,9 @@ export const STATUS_COLORS = {
     warningContainer: '#4a3208',
     error: '#fc9494',
     errorContainer: '#4f1414',
+    dayIcon: '#fcc94d',
+    badge: '#fcc94d',
+    onBadge: '#241800',
   },
   light: {
     success: '#046a4b',
@@ -14,6 +17,9 @@ export const STATUS_COLORS = {
     warningContainer: '#fdefc6',
     error: '#b01a1a',
     errorContainer: '#fde3e3',
+    dayIcon: '#d97706',
+    badge: '#fbbf24',
+    onBadge: '#241800',
   },
 };
 
