@@ -1,3 +1,4 @@
+import { isSameZone } from '../domain/time/zoneChoices';
 import { StyleSheet, View } from 'react-native';
 
 import { buildHourBands } from '../domain/time/hourBands';
@@ -51,19 +52,21 @@ function Band({ shift, cells }) {
 }
 
 /**
- * The hours around `dueMs` in `tz`, above the same hours in `deviceZone`. It is
- * hidden from screen readers, so show both times as text beside it.
+ * The hours around `dueMs` in `tz`, above the same hours in `deviceZone`, or one
+ * band when the zones are the same. It is hidden from screen readers, so show
+ * both times as text beside it.
  */
 export function HourBands({ dueMs, tz, deviceZone, floating = false }) {
+  const targetZone = floating ? deviceZone : tz;
   const { target, local } = buildHourBands({
     dueMs,
-    tz: floating ? deviceZone : tz,
+    tz: targetZone,
     deviceZone,
   });
 
   return (
     <View aria-hidden style={styles.bands}>
-      {floating ? null : <Band {...target} />}
+      {isSameZone(targetZone, deviceZone) ? null : <Band {...target} />}
       <Band {...local} />
     </View>
   );

@@ -44,6 +44,12 @@ describe('content', () => {
     expect(listNextRows()[4]).toHaveTextContent('Sun 14 Mar09:00 JST01:00');
   });
 
+  it('names the target weekday of an occurrence on another local date', async () => {
+    await renderDetail({ tz: 'Asia/Tokyo', wallTime: '07:00' });
+
+    expect(listNextRows()[0]).toHaveTextContent('Tue 9 MarWed 07:00 JST23:00');
+  });
+
   it('explains a temporary offset change', async () => {
     await renderDetail({
       tz: 'America/New_York',
@@ -76,6 +82,20 @@ describe('content', () => {
     expect(
       screen.getByText(
         'Sydney changes its clocks on 4 April. This is 1 hour later for you from 6 April.',
+      ),
+    ).toBeVisible();
+  });
+
+  it('states the shift after a second offset change as a total', async () => {
+    await renderDetail({
+      tz: 'Australia/Sydney',
+      wallTime: '18:00',
+      recurrence: TUESDAYS,
+    });
+
+    expect(
+      screen.getByText(
+        'Sydney changes its clocks on 4 April. In total, this is 2 hours later for you from 6 April.',
       ),
     ).toBeVisible();
   });
@@ -121,6 +141,14 @@ describe('Mark done', () => {
     await pressControl('Mark Wed 10 Mar done');
 
     expect(screen.queryByRole('button', { name: /^Mark/ })).toBeNull();
+  });
+
+  it('names the date in the outcome', async () => {
+    await renderDetail();
+
+    await pressControl('Mark Wed 10 Mar done');
+
+    expect(screen.getByText('Wed 10 Mar · Done')).toBeVisible();
   });
 
   it('offers Restore for a future occurrence', async () => {
@@ -176,6 +204,16 @@ describe('Skip next', () => {
 
     expect(listNextRows()[0]).toHaveTextContent(/Wed 10 MarSkipped/);
     expect(phone.listAlertTimes()[0]).toBe('2027-03-15T07:00Z');
+  });
+
+  it('moves on to the following occurrence', async () => {
+    await renderDetail({ recurrence });
+
+    await pressControl('Skip next');
+
+    expect(
+      screen.getByRole('button', { name: 'Mark Mon 15 Mar done' }),
+    ).toBeVisible();
   });
 
   it('schedules the alert again on Undo', async () => {

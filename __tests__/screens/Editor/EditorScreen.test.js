@@ -92,6 +92,16 @@ describe('the preview', () => {
     ).toBeOnTheScreen();
   });
 
+  it("states a time in the device's zone once", async () => {
+    await startNewReminder();
+
+    expect(
+      screen.getByText(
+        'Tue 10:00 your time. It stays on Berlin time when you travel.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     [
       'a gap',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -14,11 +15,11 @@ import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useUndoableDispatch } from '../../hooks/useUndoableDispatch';
 import { spacing } from '../../theme/tokens';
 
-const MIN_FOUR_COLUMN_WIDTH = 350;
+const FOUR_COLUMN_MIN_WIDTH = 350;
 
 function Tile({ icon, label, ...cardProps }) {
   const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
+  const hasTwoColumns = width / fontScale < FOUR_COLUMN_MIN_WIDTH;
 
   return (
     <Card
@@ -43,6 +44,7 @@ function Tile({ icon, label, ...cardProps }) {
 
 export function ActionTiles({ detail, onSnooze, onDirections }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const dispatchUndoable = useUndoableDispatch();
   const { formatLocalDate } = useDueTimeText();
@@ -50,6 +52,10 @@ export function ActionTiles({ detail, onSnooze, onDirections }) {
 
   function skipNext() {
     const date = formatLocalDate(skippableOccurrence.dueMs);
+    if (detail.occurrence?.id === skippableOccurrence.id) {
+      // Without an occurrence in its route, Detail shows the next one.
+      navigation.replaceParams({ reminderId: reminder.id });
+    }
     dispatchUndoable(
       skipNextOccurrence(reminder.id),
       t('detail.toast.skipped', { date }),

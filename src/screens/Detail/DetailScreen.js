@@ -89,8 +89,12 @@ export function DetailScreen({ navigation, route }) {
           message={t('detail.state.ended')}
         />
       ) : null}
-      {offsetChanges.map(change => (
-        <OffsetChangeNotice key={change.affectedDueTimes[0]} {...change} />
+      {offsetChanges.map((change, index) => (
+        <OffsetChangeNotice
+          key={change.affectedDueTimes[0]}
+          isCumulative={index > 0}
+          {...change}
+        />
       ))}
       <NextOccurrences detail={detail} />
       {place ? (

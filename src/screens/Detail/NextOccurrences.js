@@ -1,3 +1,4 @@
+import { useTimeContext } from '../../hooks/useTimeContext';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,10 +6,32 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import { getZoneAbbreviation } from '../../domain/time/zones';
+import {
+  convertUtcToWallTime,
+  getZoneAbbreviation,
+} from '../../domain/time/zones';
 import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
+
+/** '07:30 AEDT', after the weekday in `tz` when the local date differs. */
+function TargetTime({ dueMs, tz }) {
+  const { formatTime, formatWeekday } = useFormatters();
+  const { deviceZone } = useTimeContext();
+  const target = convertUtcToWallTime(dueMs, tz);
+  const local = convertUtcToWallTime(dueMs, deviceZone);
+  const parts = [
+    target.date !== local.date && formatWeekday(target.date),
+    formatTime(target.time),
+    getZoneAbbreviation(tz, dueMs),
+  ];
+
+  return (
+    <Text variant="caption" color="onSurfaceVariant">
+      {parts.filter(Boolean).join(' ')}
+    </Text>
+  );
+}
 
 function OccurrenceRow({ occurrence, shiftMin = 0 }) {
   const { t } = useTranslation();
@@ -41,12 +64,7 @@ function OccurrenceRow({ occurrence, shiftMin = 0 }) {
         ) : null}
       </View>
       <View style={styles.group}>
-        {floating ? null : (
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-          >{`${formatZonedTime(dueMs, tz)} ${getZoneAbbreviation(tz, dueMs)}`}</Text>
-        )}
+        {floating ? null : <TargetTime dueMs={dueMs} tz={tz} />}
         <Text
           variant="timeSmall"
           color={isUpcoming ? 'primary' : 'onSurfaceVariant'}

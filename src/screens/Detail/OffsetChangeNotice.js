@@ -9,13 +9,17 @@ import { useToday } from '../../hooks/useToday';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-/** Takes one result of `listOffsetChanges` as props. */
+/**
+ * Takes one result of `listOffsetChanges` as props. With `isCumulative`,
+ * `shiftMin` includes earlier changes.
+ */
 export function OffsetChangeNotice({
   zone,
   transitionMs,
   shiftMin,
   affectedDueTimes,
   isLasting,
+  isCumulative,
 }) {
   const { t, i18n } = useTranslation();
   const { formatDateSeries, formatDayMonth, formatList, formatLongDuration } =
@@ -35,6 +39,7 @@ export function OffsetChangeNotice({
   const effect = t(
     `detail.offsetChange.${direction}${isLasting ? 'From' : 'On'}`,
     {
+      context: isCumulative ? 'total' : undefined,
       duration: formatLongDuration(Math.abs(shiftMin)).replace(
         ' ',
         NO_BREAK_SPACE,

@@ -38,7 +38,7 @@ export function ResolveButtons({ occurrence }) {
     return (
       <Banner
         tone={status === 'done' ? 'success' : 'primary'}
-        message={t(`common.status.${status}`)}
+        message={[date, t(`common.status.${status}`)].join(' · ')}
         actionLabel={isRestorable ? t('detail.restore') : null}
         style={styles.outcome}
         onAction={() => dispatch(restoreOccurrence(target))}

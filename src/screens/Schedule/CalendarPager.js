@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   title: { flex: 1 },
-  grid: { paddingHorizontal: '3.5%', paddingBottom: spacing.md },
+  grid: { paddingHorizontal: '2.5%', paddingBottom: spacing.md },
 });

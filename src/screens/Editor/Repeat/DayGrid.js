@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/Field';
@@ -11,31 +11,19 @@ import {
   radii,
 } from '../../../theme/tokens';
 
-// Slightly under a seventh, so that rounding never wraps the last column.
-const COLUMN_PERCENT = 14.28;
-const CELL_PADDING = 2;
+const WEEK_COLUMN_COUNT = 7;
+/** The narrowest window whose cards hold seven targets in a row. */
+const SEVEN_COLUMN_MIN_WIDTH = 350;
 
-/** A card that lays out DayCell children in seven columns. */
-export function DayGrid({ title, role, error, children }) {
+function DayCell({ text, selected, fillsRow, columnCount, ...touchableProps }) {
   const styles = useStyles();
-
-  return (
-    <Card title={title}>
-      <View role={role} style={styles.grid}>
-        {children}
-      </View>
-      <FieldError message={error} />
-    </Card>
-  );
-}
-
-export function DayCell({ text, selected, columnSpan = 1, ...touchableProps }) {
-  const styles = useStyles();
+  // Rounded down, so that the last column never wraps.
+  const width = `${Math.floor(10000 / columnCount) / 100}%`;
 
   return (
     <Touchable
       aria-checked={selected}
-      style={[styles.target, { width: `${columnSpan * COLUMN_PERCENT}%` }]}
+      style={[styles.target, { width }, fillsRow && styles.rowFiller]}
       {...touchableProps}
     >
       <View style={[styles.cell, selected && styles.selected]}>
@@ -54,17 +42,44 @@ export function DayCell({ text, selected, columnSpan = 1, ...touchableProps }) {
   );
 }
 
+/**
+ * A card of `cells` in seven columns, or `narrowColumnCount` in a narrow window.
+ * A cell is `{ text, label, role, selected, fillsRow, onPress }`.
+ */
+export function DayGrid({ title, role, cells, narrowColumnCount, error }) {
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < SEVEN_COLUMN_MIN_WIDTH;
+  const columnCount = isNarrow ? narrowColumnCount : WEEK_COLUMN_COUNT;
+
+  return (
+    <Card title={title}>
+      {/* `minWidth` can extend the grid into the card's padding. */}
+      <View
+        role={role}
+        style={[styles.grid, { minWidth: columnCount * MIN_TARGET_SIZE }]}
+      >
+        {cells.map(cell => (
+          <DayCell key={cell.label} columnCount={columnCount} {...cell} />
+        ))}
+      </View>
+      <FieldError message={error} />
+    </Card>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -CELL_PADDING,
+    alignSelf: 'center',
+    width: '100%',
   },
   target: {
     height: MIN_TARGET_SIZE,
-    padding: CELL_PADDING,
+    padding: 2,
     borderRadius: radii.button,
   },
+  rowFiller: { flexGrow: 1 },
   cell: {
     flex: 1,
     justifyContent: 'center',

@@ -1,9 +1,8 @@
+import { RadioRow } from '../../../components/RadioRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Chip, ChipGroup } from '../../../components/Chip';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { changeFrequency } from '../../../domain/editor/recurrenceEditing';
@@ -45,22 +44,18 @@ export function RepeatScreen({ navigation }) {
         />
       }
     >
-      <Card title={t('editor.repeat.frequency')}>
-        <ChipGroup role="radiogroup">
-          {[null, ...FREQUENCIES].map(freq => (
-            <Chip
-              key={freq ?? 'once'}
-              role="radio"
-              label={t(`editor.repeat.frequencies.${freq ?? 'once'}`)}
-              selected={freq === selectedFreq}
-              style={styles.frequency}
-              onPress={() =>
-                setFields({ recurrence: changeFrequency(schedule, freq) })
-              }
-            />
-          ))}
-        </ChipGroup>
-      </Card>
+      <RowGroup role="radiogroup" aria-label={t('editor.repeat.frequency')}>
+        {[null, ...FREQUENCIES].map(freq => (
+          <RadioRow
+            key={freq ?? 'once'}
+            title={t(`editor.repeat.frequencies.${freq ?? 'once'}`)}
+            selected={freq === selectedFreq}
+            onPress={() =>
+              setFields({ recurrence: changeFrequency(schedule, freq) })
+            }
+          />
+        ))}
+      </RowGroup>
       {recurrence ? (
         <>
           <IntervalCard {...cardProps} error={errors.interval} />
@@ -78,7 +73,3 @@ export function RepeatScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  frequency: { flexGrow: 1, minWidth: '30%' },
-});

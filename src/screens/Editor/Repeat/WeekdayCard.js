@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectDevice } from '../../../application/device/deviceSlice';
 import { toggleNumber } from '../../../domain/numberSet';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { DayCell, DayGrid } from './DayGrid';
+import { DayGrid } from './DayGrid';
 
 function listWeekdays(firstWeekday) {
   return Array.from(
@@ -20,19 +20,18 @@ export function WeekdayCard({ schedule, error, onChange }) {
   const { weekdays } = schedule.recurrence;
 
   return (
-    <DayGrid role="group" title={t('editor.repeat.weekdays')} error={error}>
-      {listWeekdays(firstWeekday).map(weekday => (
-        <DayCell
-          key={weekday}
-          role="checkbox"
-          text={formatWeekdayName(weekday, 'short')}
-          label={formatWeekdayName(weekday, 'long')}
-          selected={weekdays.includes(weekday)}
-          onPress={() =>
-            onChange({ weekdays: toggleNumber(weekdays, weekday) })
-          }
-        />
-      ))}
-    </DayGrid>
+    <DayGrid
+      role="group"
+      title={t('editor.repeat.weekdays')}
+      narrowColumnCount={4}
+      error={error}
+      cells={listWeekdays(firstWeekday).map(weekday => ({
+        role: 'checkbox',
+        text: formatWeekdayName(weekday, 'short'),
+        label: formatWeekdayName(weekday, 'long'),
+        selected: weekdays.includes(weekday),
+        onPress: () => onChange({ weekdays: toggleNumber(weekdays, weekday) }),
+      }))}
+    />
   );
 }
