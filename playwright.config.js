@@ -24,7 +24,8 @@ module.exports = defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.js',
-      use: { deviceScaleFactor: 2, isMobile: true },
+      // A reused page keeps the compiled bundle, which most of a load is spent on.
+      use: { deviceScaleFactor: 2, isMobile: true, reuseContext: true },
     },
   ],
   webServer: [

@@ -85,7 +85,8 @@
 
       .notifications {
         position: fixed;
-        inset: 47px 8px auto;
+        inset: 47px 0 auto;
+        padding: 0 8px 16px;
         display: grid;
         gap: 6px;
         max-height: 60vh;
@@ -96,7 +97,8 @@
         flex-wrap: wrap;
         border: 1px solid #c7c7cc;
         border-radius: 18px;
-        background: #f2f2f7;
+        background: #fff;
+        box-shadow: 0 6px 10px #0f172a40;
       }
       .notifications button {
         flex: 1;
@@ -120,28 +122,77 @@
         font: 15px/22px Inter-SemiBold;
       }
 
+      input::-webkit-calendar-picker-indicator {
+        display: none;
+      }
+      .picker-header {
+        display: flex;
+        align-items: center;
+        justify-content: space-between;
+      }
+      .picker-grid {
+        display: grid;
+        grid-template-columns: repeat(6, 1fr);
+      }
+      .picker-grid.days {
+        grid-template-columns: repeat(7, 1fr);
+        /* Six weeks keep the arrows still from month to month. */
+        grid-template-rows: 24px repeat(6, 40px);
+      }
+      .picker-grid + .picker-grid {
+        padding-top: 8px;
+        border-top: 1px solid #71819a55;
+      }
+      .picker-grid button {
+        height: 40px;
+        padding: 0;
+        border: 0;
+        border-radius: 10px;
+        background: none;
+        font: 15px Inter-Medium;
+        cursor: pointer;
+      }
+      .picker-grid button:hover {
+        background: #71819a33;
+      }
+
       .desktop {
         display: flex;
         flex: 1;
         align-items: center;
         justify-content: center;
-        gap: 40px;
-        background: #dbe3ec;
+        gap: min(56px, 4vw);
+        background: linear-gradient(#1b3560, #0f172a);
+        color: #f8fafc;
+        accent-color: #7cb4fb;
       }
       .desktop iframe {
+        flex: none;
         width: 390px;
-        height: min(844px, 96vh);
+        height: min(844px, 100vh - 32px);
         border: 0;
         border-radius: 44px;
-        box-shadow: 0 16px 48px #0f172a55;
-      }
-      .desktop h2 {
-        font: 20px Inter-Bold;
+        box-shadow:
+          0 0 0 7px #020617,
+          0 0 0 8px #71819a;
       }
       .desktop aside {
         display: grid;
         gap: 12px;
-        width: 250px;
+        width: 272px;
+        color-scheme: dark;
+        max-height: 100vh;
+        overflow: auto;
+      }
+      .desktop h2 {
+        margin: 0;
+        font: 24px Inter-Bold;
+      }
+      .desktop p,
+      .desktop output {
+        margin: 0;
+        color: #a3b1c6;
+        line-height: 20px;
       }
       .desktop fieldset {
         display: flex;
@@ -149,18 +200,43 @@
         gap: 8px;
         margin: 0;
         min-width: 0;
-        border: 1px solid #7c8ba1;
-        border-radius: 8px;
-        padding: 10px;
+        padding: 14px;
+        border: 1px solid #334155;
+        border-radius: 12px;
+        background: #1e293b;
       }
-      .desktop label,
-      .desktop select {
+      .desktop legend {
+        float: left;
+        color: #a3b1c6;
+        font: 11px Inter-Bold;
+        letter-spacing: 0.9px;
+        text-transform: uppercase;
+      }
+      .desktop :is(legend, label, select, output) {
         width: 100%;
       }
       .desktop button,
       .desktop select {
-        padding: 6px 8px;
-        font: inherit;
+        flex-grow: 1;
+        padding: 9px 10px;
+        border: 0;
+        border-radius: 8px;
+        background: #334155;
+        color: inherit;
+        font: 13px Inter-SemiBold;
+        cursor: pointer;
+      }
+      .desktop .primary {
+        padding: 12px;
+        background: #7cb4fb;
+        color: #0b1a33;
+      }
+      .desktop button:enabled:hover {
+        filter: brightness(1.15);
+      }
+      .desktop button:disabled {
+        opacity: 0.4;
+        cursor: default;
       }
     </style>
   </head>

@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 
+import { DATABASE_NAME } from '../../src/adapters/keyValueStore';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/calendar';
 import { listZoneIds } from '../../src/domain/time/zoneCatalog';
 
@@ -8,6 +9,12 @@ const CLOCK_STEPS = {
   '+1 h': HOUR_MS,
   '+1 day': DAY_MS,
 };
+
+function resetPreview() {
+  localStorage.clear();
+  indexedDB.deleteDatabase(DATABASE_NAME);
+  location.reload();
+}
 
 function Checkbox({ label, checked, onChange }) {
   return (
@@ -31,7 +38,14 @@ function Controls({ simulator }) {
   return (
     <aside>
       <h2>Zonebell preview</h2>
-      <button onClick={() => setState({ needsSampleData: true })}>
+      <p>
+        The app on a simulated phone. Move its clock forward to make reminders
+        ring, or change its time zone to travel.
+      </p>
+      <button
+        className="primary"
+        onClick={() => setState({ needsSampleData: true })}
+      >
         Load sample data
       </button>
       <fieldset>
@@ -49,6 +63,9 @@ function Controls({ simulator }) {
         >
           To the next notification
         </button>
+        <output>
+          {state.scheduled.length} scheduled · app badge {state.badgeCount}
+        </output>
       </fieldset>
       <fieldset>
         <legend>Device</legend>
@@ -81,9 +98,7 @@ function Controls({ simulator }) {
           }
         />
       </fieldset>
-      <output>
-        {state.scheduled.length} scheduled · badge {state.badgeCount}
-      </output>
+      <button onClick={resetPreview}>Erase all data and restart</button>
     </aside>
   );
 }

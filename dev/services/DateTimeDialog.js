@@ -1,11 +1,13 @@
+import { isValidDate } from '../../src/domain/time/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../src/components/ConfirmDialog';
 import { fontFamilies, radii, spacing } from '../../src/theme/tokens';
 import { useTheme } from '../../src/theme/useTheme';
+import { DatePicker, TimePicker } from './pickers';
 
-/** Stands in for the system pickers with the browser's date and time inputs. */
+/** Stands in for the system pickers with a browser input above a grid. */
 export function DateTimeDialog({
   mode,
   value,
@@ -15,15 +17,19 @@ export function DateTimeDialog({
   onCancel,
 }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
-  const [draft, setDraft] = useState(value);
+  const { colors } = useTheme();
+  const [inputValue, setInputValue] = useState(value);
+  const isComplete =
+    mode === 'date' ? isValidDate(inputValue) : inputValue !== '';
+  const draftValue = isComplete ? inputValue : value;
+  const Picker = mode === 'date' ? DatePicker : TimePicker;
   const inputStyle = {
-    padding: spacing.md,
+    padding: `${spacing.sm}px ${spacing.md}px`,
     border: `1px solid ${colors.outline}`,
     borderRadius: radii.input,
+    outlineColor: colors.primary,
     background: colors.background,
     color: colors.onSurface,
-    colorScheme: isDark ? 'dark' : 'light',
     font: `18px ${fontFamilies.medium}`,
   };
 
@@ -31,7 +37,7 @@ export function DateTimeDialog({
     <ConfirmDialog
       title={title}
       confirmLabel={t('common.done')}
-      onConfirm={() => onConfirm(draft || value)}
+      onConfirm={() => onConfirm(draftValue)}
       onCancel={onCancel}
     >
       <input
@@ -39,10 +45,12 @@ export function DateTimeDialog({
         type={mode}
         min={minimumDate}
         max={mode === 'date' ? '9999-12-31' : undefined}
-        defaultValue={value}
+        value={inputValue}
         style={inputStyle}
-        onChange={event => setDraft(event.target.value)}
+        onChange={event => setInputValue(event.target.value)}
+        onKeyDown={event => event.key === 'Enter' && onConfirm(draftValue)}
       />
+      <Picker value={draftValue} onChange={setInputValue} />
     </ConfirmDialog>
   );
 }

@@ -65,6 +65,8 @@ defineScreenshots('editor', {
     },
     { clock: 12 },
   ),
+  'date-dialog': defineNewState(editor => editor.pressControl('editor.date')),
+  'time-dialog': defineNewState(editor => editor.pressControl('editor.time')),
   errors: defineNewState(async editor => {
     await editor.chooseZone('Asia/Tokyo');
     await editor.pressControl('common.save');
