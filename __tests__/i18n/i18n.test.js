@@ -48,6 +48,15 @@ describe.each(LANGUAGES.map(({ id }) => id))('%s', language => {
   });
 });
 
+// The notification banner's wording is a fixed product requirement.
+it('has typographic apostrophes in all English text but the notification banner', () => {
+  const keys = listStrings('en')
+    .filter(([, text]) => text.includes("'"))
+    .map(([key]) => key);
+
+  expect(keys).toEqual(['schedule.banner.notificationsOff']);
+});
+
 describe('getTranslator', () => {
   it.each([
     ['en', 1, '1 day'],

@@ -66,7 +66,7 @@ describe('export', () => {
 
     await pressControl('Export JSON');
 
-    expect(screen.queryByText(/exported|Couldn't export/)).toBeNull();
+    expect(screen.queryByText(/exported|Couldn’t export/)).toBeNull();
   });
 
   it('reports a file that cannot be written', async () => {
@@ -77,7 +77,7 @@ describe('export', () => {
 
     await pressControl('Export JSON');
 
-    expect(screen.getByText(/^Couldn't export/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t export/)).toBeOnTheScreen();
   });
 });
 
@@ -98,14 +98,23 @@ describe('import', () => {
     expect(screen.getByRole('heading', { name: 'Schedule' })).toBeOnTheScreen();
   });
 
-  it('says that Merge keeps a deleted reminder deleted, and points to Replace', async () => {
+  it('points to Replace for a reminder deleted after the backup', async () => {
     const phone = await openSettings();
     const { text } = await exportFile(phone);
     await runInAct(() => phone.dispatch(deleteReminder(REMINDER.id)));
 
     await pickText(phone, text);
+
     expect(screen.getByText('1 stays deleted')).toBeOnTheScreen();
     expect(screen.getByText(/Use Replace to bring it back/)).toBeOnTheScreen();
+  });
+
+  it('keeps a deleted reminder deleted on Merge', async () => {
+    const phone = await openSettings();
+    const { text } = await exportFile(phone);
+    await runInAct(() => phone.dispatch(deleteReminder(REMINDER.id)));
+    await pickText(phone, text);
+
     await pressControl('Merge');
 
     expect(phone.select(selectReminders)).toEqual([]);
@@ -114,7 +123,7 @@ describe('import', () => {
   it.each([
     {
       text: 'Packing list: passport, charger',
-      cause: "This isn't a JSON file.",
+      cause: 'This isn’t a JSON file.',
     },
     {
       text: buildBackupText({
@@ -162,7 +171,7 @@ describe('import', () => {
 
     await pressControl('Import JSON');
 
-    expect(screen.getByText("Couldn't read the backup")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t read the backup')).toBeOnTheScreen();
   });
 
   it('returns to Settings when the picker is cancelled', async () => {
@@ -187,15 +196,22 @@ describe('import', () => {
     ).toBeOnTheScreen();
   });
 
-  it('names what Replace deletes, and changes nothing on Cancel', async () => {
-    const phone = await openSettings();
-    const records = phone.select(selectRecords);
-    await pickText(phone, buildBackupText());
+  it('names what Replace deletes', async () => {
+    await pickText(await openSettings(), buildBackupText());
 
     await pressControl('Replace');
+
     expect(
       screen.getByText('This deletes 1 reminder, 1 history item and 1 place.'),
     ).toBeOnTheScreen();
+  });
+
+  it('changes nothing when Replace is cancelled', async () => {
+    const phone = await openSettings();
+    const records = phone.select(selectRecords);
+    await pickText(phone, buildBackupText());
+    await pressControl('Replace');
+
     await pressControl('Cancel');
 
     expect(phone.select(selectRecords)).toBe(records);

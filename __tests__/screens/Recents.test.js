@@ -176,7 +176,7 @@ describe('list', () => {
     expect(listRowTitles().length).toBeLessThan(100);
   });
 
-  it('computes nothing behind another tab, and catches up on return', async () => {
+  it('computes nothing behind another tab', async () => {
     const phone = await openRecents({ reminders: [DAILY] });
     await pressControl('Settings');
     selectRecentEntries.resetDependencyRecomputations();
@@ -184,7 +184,15 @@ describe('list', () => {
     await runInAct(() => phone.advanceTo('2027-03-10T07:00:00Z'));
 
     expect(selectRecentEntries.dependencyRecomputations()).toBe(0);
+  });
+
+  it('lists an occurrence that came due behind another tab', async () => {
+    const phone = await openRecents({ reminders: [DAILY] });
+    await pressControl('Settings');
+    await runInAct(() => phone.advanceTo('2027-03-10T07:00:00Z'));
+
     await pressControl('Recents');
+
     expect(listRowTitles()).toEqual(['Vitamins']);
   });
 });

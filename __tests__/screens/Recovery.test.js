@@ -34,10 +34,15 @@ beforeEach(async () => {
   await renderPhone(phone);
 });
 
-it('says what to try next when Retry fails, and overwrites nothing', async () => {
+it('says what to try next when Retry fails', async () => {
   await pressControl('Retry');
 
-  expect(screen.getByText(/^Still can't read it/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Still can’t read it/)).toBeOnTheScreen();
+});
+
+it('overwrites nothing when Retry fails', async () => {
+  await pressControl('Retry');
+
   expect(values).toEqual(corruptValues);
 });
 
@@ -52,7 +57,7 @@ it('opens the stored reminders when Retry succeeds', async () => {
 it('stays when the picker is cancelled', async () => {
   await pickText(null);
 
-  expect(screen.getByText("Can't open your reminders")).toBeOnTheScreen();
+  expect(screen.getByText('Can’t open your reminders')).toBeOnTheScreen();
 });
 
 it('overwrites nothing with an invalid file', async () => {

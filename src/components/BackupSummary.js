@@ -1,3 +1,4 @@
+import { RECORD_KIND_ICONS } from './recordKindIcons';
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_KINDS } from '../domain/records/records';
@@ -8,12 +9,6 @@ import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
-
-const KIND_ICONS = {
-  reminders: 'bell-outline',
-  occurrences: 'history',
-  places: 'map-marker-outline',
-};
 
 function FileRow({ fileName, exportedAt }) {
   const { t } = useTranslation();
@@ -49,7 +44,7 @@ function KindRow({ kind, recordCount, mergeCounts }) {
   return (
     <ListRow
       strong
-      icon={KIND_ICONS[kind]}
+      icon={RECORD_KIND_ICONS[kind]}
       title={t(`backup.kind.${kind}`)}
       subtitle={outcomes.join(' · ')}
       trailing={

@@ -16,7 +16,6 @@ const VARIANTS = {
 
 export function Button({
   label,
-  accessibilityLabel = label,
   variant = 'primary',
   icon,
   loading = false,
@@ -29,7 +28,7 @@ export function Button({
 
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={label}
       aria-busy={loading}
       disabled={disabled || loading}
       style={[styles.button, { backgroundColor: colors[background] }, style]}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 
-/** Puts two buttons side by side, or stacks them when their labels do not fit. */
+/** Puts two buttons side by side, or the second on top when their labels do not fit. */
 export function ButtonRow({ children }) {
   return (
     <View style={styles.row}>
@@ -16,6 +16,6 @@ export function ButtonRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -51,10 +51,10 @@ export function Chip({
 }
 
 /** Wraps chips onto as many lines as they need. */
-export function ChipGroup({ style, ...viewProps }) {
+export function ChipGroup({ children }) {
   const styles = useStyles();
 
-  return <View style={[styles.group, style]} {...viewProps} />;
+  return <View style={styles.group}>{children}</View>;
 }
 
 const useStyles = createStyles(({ colors }) => ({

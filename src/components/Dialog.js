@@ -6,7 +6,7 @@ import { createStyles } from '../theme/createStyles';
 import { radii, spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { useKeyboardHeight } from './useKeyboardHeight';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 
 const MAX_WIDTH = 400;
 const PADDING = 20;

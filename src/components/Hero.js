@@ -5,9 +5,9 @@ import { HeroIcon } from './HeroIcon';
 import { Text } from './Text';
 
 /** A large icon above a centered title and message. */
-export function Hero({ icon, tone, title, message, style }) {
+export function Hero({ icon, tone, title, message }) {
   return (
-    <View style={[styles.hero, style]}>
+    <View style={styles.hero}>
       <HeroIcon icon={icon} tone={tone} />
       <Text variant="title" role="heading" align="center" style={styles.title}>
         {title}
@@ -22,6 +22,12 @@ export function Hero({ icon, tone, title, message, style }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.sm, paddingVertical: 20 },
+  hero: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 310,
+    gap: spacing.sm,
+    paddingVertical: 20,
+  },
   title: { marginTop: 10 },
 });

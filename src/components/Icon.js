@@ -3,7 +3,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { useTheme } from '../theme/useTheme';
 
 /** A decorative glyph, hidden from screen readers. `color` is a color token. */
-export function Icon({ name, size = 20, color = 'onSurfaceVariant', style }) {
+export function Icon({ name, size = 20, color = 'onSurfaceVariant' }) {
   const { colors } = useTheme();
 
   return (
@@ -12,7 +12,6 @@ export function Icon({ name, size = 20, color = 'onSurfaceVariant', style }) {
       name={name}
       size={size}
       color={colors[color]}
-      style={style}
     />
   );
 }

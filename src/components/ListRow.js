@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, WRAPPING_ROW_STYLE } from '../theme/tokens';
+import { LIST_ROW_STYLE, spacing, WRAPPING_ROW_STYLE } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -79,13 +79,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 48,
-    paddingHorizontal: spacing.lg,
-  },
+  row: { ...LIST_ROW_STYLE, minHeight: 48 },
   texts: {
     flex: 1,
     ...WRAPPING_ROW_STYLE,

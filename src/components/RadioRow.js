@@ -1,3 +1,4 @@
+import { SelectionMark } from './SelectionMark';
 import { ListRow } from './ListRow';
 
 /** A row with a selection mark. Pass `role="checkbox"` in a multiple selection. */
@@ -6,8 +7,7 @@ export function RadioRow({ selected, ...rowProps }) {
     <ListRow
       role="radio"
       aria-checked={selected}
-      icon={selected ? 'check-circle' : 'circle-outline'}
-      iconColor={selected ? 'primary' : 'outline'}
+      leading={<SelectionMark selected={selected} />}
       chevron={false}
       {...rowProps}
     />

@@ -6,11 +6,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `options` is a list of `{ value, label }`. */
-export function SegmentedControl({ options, value, onChange, label, style }) {
+export function SegmentedControl({ options, value, onChange, style }) {
   const styles = useStyles();
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" style={[styles.track, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

@@ -9,14 +9,10 @@ import { TextButton } from './TextButton';
 
 const LEADING_ICONS = { back: 'chevron-left', close: 'close' };
 
-/**
- * The compact header of a stack screen. `leading` is 'back', 'close' or
- * 'cancel'; it goes back unless `onLeadingPress` is given.
- */
+/** The compact header of a stack screen. `leading` is 'back', 'close' or 'cancel'. */
 export function StackHeader({
   title,
   leading = 'back',
-  onLeadingPress,
   actionLabel,
   onAction,
   isActionDisabled,
@@ -25,7 +21,7 @@ export function StackHeader({
   const navigation = useNavigation();
   const leadingProps = {
     label: t(`common.${leading}`),
-    onPress: onLeadingPress ?? (() => navigation.goBack()),
+    onPress: () => navigation.goBack(),
   };
 
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getZoneCity } from '../domain/time/zoneCatalog';
 import {
@@ -12,9 +12,14 @@ import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { DayNightIcon } from './DayNightIcon';
 import { Text } from './Text';
 
+/** In a narrower window, `timeLarge` digits leave no room for their labels. */
+const LARGE_DIGITS_MIN_WIDTH = 375;
+
 function ZonedTime({ time, zoneLabel, color, large }) {
   const styles = useStyles();
   const { splitTime } = useFormatters();
+  const isNarrow = useWindowDimensions().width < LARGE_DIGITS_MIN_WIDTH;
+  const largeVariant = isNarrow ? 'timeMedium' : 'timeLarge';
   const { digits, dayPeriod, isDayPeriodFirst } = splitTime(time);
   const dayPeriodText = dayPeriod && (
     <Text
@@ -27,10 +32,12 @@ function ZonedTime({ time, zoneLabel, color, large }) {
   );
 
   return (
-    <View style={[styles.time, dayPeriod && styles.condensedTime]}>
+    <View
+      style={[styles.time, (isNarrow || dayPeriod) && styles.condensedTime]}
+    >
       {isDayPeriodFirst ? dayPeriodText : null}
       <Text
-        variant={large ? 'timeLarge' : 'time'}
+        variant={large ? largeVariant : 'time'}
         color={color}
         maxFontSizeMultiplier={large ? 1 : COMPACT_FONT_SCALE}
       >

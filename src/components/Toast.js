@@ -8,7 +8,7 @@ import { radii, spacing } from '../theme/tokens';
 import { FlexibleText } from './FlexibleText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
-import { useKeyboardHeight } from './useKeyboardHeight';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;

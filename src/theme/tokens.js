@@ -4,6 +4,14 @@ export const radii = { input: 8, button: 10, card: 12, sheet: 20, pill: 999 };
 
 export const MIN_TARGET_SIZE = 44;
 
+/** The layout of a row in a RowGroup. */
+export const LIST_ROW_STYLE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+};
+
 /** Puts two children at opposite ends, or on two lines when they do not fit. */
 export const WRAPPING_ROW_STYLE = {
   flexDirection: 'row',
@@ -68,5 +76,6 @@ export const typography = {
   }),
   timeSmall: defineTextStyle('semiBold', 15, 20, TABULAR_FIGURES),
   time: defineTextStyle('bold', 22, 27, TABULAR_FIGURES),
+  timeMedium: defineTextStyle('bold', 26, 34, TABULAR_FIGURES),
   timeLarge: defineTextStyle('bold', 34, 42, TABULAR_FIGURES),
 };

@@ -25,6 +25,12 @@ async function openPlaceDetail({ place = buildPlace(), services } = {}) {
   return phone;
 }
 
+function rejectLinks(phone) {
+  jest
+    .spyOn(phone.services.links, 'openUrl')
+    .mockRejectedValue(new Error('no handler for the URL'));
+}
+
 function listAppNames() {
   return screen.getAllByText(APP_NAME_PATTERN).map(text => text.props.children);
 }
@@ -92,18 +98,25 @@ describe('the Directions sheet', () => {
     expect(listAppNames()).toEqual(['Waze', 'Maps', 'KakaoMap']);
   });
 
-  it('reports an app that fails to open, and keeps the default', async () => {
+  it('reports an app that fails to open', async () => {
     const phone = await openPlaceDetail();
-    jest
-      .spyOn(phone.services.links, 'openUrl')
-      .mockRejectedValue(new Error('no handler for the URL'));
+    rejectLinks(phone);
     await pressControl('Directions');
 
     await pressControl('Waze');
 
     expect(
-      screen.getByText("Couldn't open Waze. Try another app."),
+      screen.getByText('Couldn’t open Waze. Try another app.'),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the default when an app fails to open', async () => {
+    const phone = await openPlaceDetail();
+    rejectLinks(phone);
+    await pressControl('Directions');
+
+    await pressControl('Waze');
+
     expect(phone.select(selectSettings).navApp).toBe('system');
   });
 });

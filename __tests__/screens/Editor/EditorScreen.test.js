@@ -201,7 +201,7 @@ describe('validation', () => {
     await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
-      "Choose a time in the future. In Tokyo it's already Tue 9 Mar, 17:41.",
+      'Choose a time in the future. In Tokyo it’s already Tue 9 Mar, 17:41.',
     );
   });
 

@@ -28,6 +28,12 @@ function editOfficeReminder() {
   });
 }
 
+async function deleteOffice() {
+  await pressControl('Options for Office');
+  await pressControl('Delete');
+  await pressControl('Delete');
+}
+
 function listSavedNames(phone) {
   return phone.select(selectSavedPlaces).map(place => place.name);
 }
@@ -69,11 +75,19 @@ describe('search', () => {
     expect(screen.getByText('No places found')).toBeOnTheScreen();
   });
 
-  it('needs a connection, and resumes when it returns', async () => {
+  it('needs a connection', async () => {
+    const { services } = await openPicker();
+    await runInAct(() => services.network.setConnected(false));
+
+    await searchPlaces('tokyo');
+
+    expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
+  });
+
+  it('resumes when the connection returns', async () => {
     const { services } = await openPicker();
     await runInAct(() => services.network.setConnected(false));
     await searchPlaces('tokyo');
-    expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
 
     await runInAct(() => services.network.setConnected(true));
     await waitForPlaceSearch();
@@ -111,7 +125,7 @@ describe('the current location', () => {
 
   it.each([
     ['denied', /^Location access is off/],
-    ['unavailable', /^Couldn't find where you are/],
+    ['unavailable', /^Couldn’t find where you are/],
   ])(
     'leaves search text-only when it is %s',
     async (status, expectedNotice) => {
@@ -245,12 +259,17 @@ describe('a saved place', () => {
     ).toBeOnTheScreen();
   });
 
-  it('can be deleted, with Undo', async () => {
+  it('can be deleted', async () => {
     const phone = await openPicker({ records: { places: [OFFICE] } });
-    await pressControl('Options for Office');
-    await pressControl('Delete');
-    await pressControl('Delete');
+
+    await deleteOffice();
+
     expect(listSavedNames(phone)).toEqual([]);
+  });
+
+  it('can be restored with Undo', async () => {
+    const phone = await openPicker({ records: { places: [OFFICE] } });
+    await deleteOffice();
 
     await pressControl('Undo');
 

@@ -114,9 +114,14 @@ describe('after travel', () => {
     });
   });
 
-  it('names the new zone until the notice is closed', async () => {
+  it('names the new zone', async () => {
     await renderInTokyo();
+
     expect(screen.getByText(/now show Tokyo time \(JST\)/)).toBeVisible();
+  });
+
+  it('hides the notice on Close', async () => {
+    await renderInTokyo();
 
     await pressControl('Close');
 

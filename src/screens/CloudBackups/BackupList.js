@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { HTTP_STATUS } from '../../application/httpStatus';
 import { listCloudBackups } from '../../application/sync/cloudBackupThunks';
@@ -12,7 +11,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useRequestErrorFormatter } from '../../hooks/useRequestErrorFormatter';
 import { useThunkRequest } from '../../hooks/useThunkRequest';
-import { spacing } from '../../theme/tokens';
 import { BackUpButton } from './BackUpButton';
 import { BackupRow } from './BackupRow';
 
@@ -81,7 +79,6 @@ export function BackupList() {
         icon="backup-restore"
         title={t('cloudBackups.list.title')}
         message={t('cloudBackups.list.message')}
-        style={styles.hero}
       />
       <BackUpButton onBackedUp={loadBackups} />
       <SectionLabel>{t('cloudBackups.list.section')}</SectionLabel>
@@ -93,7 +90,3 @@ export function BackupList() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { paddingHorizontal: spacing.xl },
-});

@@ -1,3 +1,4 @@
+import { DeleteRow } from '../../components/DeleteRow';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +37,9 @@ export function BackupRow({ backup, onDeleted }) {
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
   const counts = [
-    t('cloudBackups.row.reminders', { count: backup.reminderCount }),
+    t('backup.count.reminders', { count: backup.reminderCount }),
     t('cloudBackups.row.history', { count: backup.occurrenceCount }),
-    t('cloudBackups.row.places', { count: backup.placeCount }),
+    t('backup.count.places', { count: backup.placeCount }),
   ].join(' · ');
 
   function openPreview() {
@@ -63,12 +64,8 @@ export function BackupRow({ backup, onDeleted }) {
               subtitle={t('cloudBackups.restore.hint')}
               onPress={openPreview}
             />
-            <ListRow
-              icon="trash-can-outline"
-              iconColor="error"
+            <DeleteRow
               title={t('cloudBackups.delete.action')}
-              titleColor="error"
-              chevron={false}
               onPress={() => setOverlay('deletion')}
             />
           </RowGroup>

@@ -39,7 +39,7 @@ export function ResolveButtons({ occurrence }) {
       <Banner
         tone={status === 'done' ? 'success' : 'primary'}
         message={[date, t(`common.status.${status}`)].join(' · ')}
-        actionLabel={isRestorable ? t('detail.restore') : null}
+        actionLabel={isRestorable ? t('common.restore') : null}
         style={styles.outcome}
         onAction={() => dispatch(restoreOccurrence(target))}
       />

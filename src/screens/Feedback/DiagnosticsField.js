@@ -13,7 +13,7 @@ export function DiagnosticsField({ control, diagnostics }) {
   const { field } = useController({ control, name: 'includesDiagnostics' });
 
   return (
-    <RowGroup style={styles.group}>
+    <RowGroup>
       <RadioRow
         role="checkbox"
         selected={field.value}
@@ -31,6 +31,5 @@ export function DiagnosticsField({ control, diagnostics }) {
 }
 
 const styles = StyleSheet.create({
-  group: { marginTop: spacing.sm },
   preview: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { Card } from '../../components/Card';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -9,7 +10,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { formatDiagnostics, MAX_MESSAGE_LENGTH } from '../../domain/feedback';
 import { useRequestErrorFormatter } from '../../hooks/useRequestErrorFormatter';
@@ -73,33 +73,35 @@ export function FeedbackForm({ header, onSent }) {
         </>
       }
     >
-      <SectionLabel>{t('feedback.message')}</SectionLabel>
-      <FormTextField
-        multiline
-        control={control}
-        name="message"
-        label={t('feedback.message')}
-        placeholder={t('feedback.messagePlaceholder')}
-        lengthLimit={MAX_MESSAGE_LENGTH}
-        requiredMessage={t('feedback.messageRequired')}
-        readOnly={request.isPending}
-        inputStyle={styles.message}
-      />
-      <SectionLabel>{t('feedback.replyAddress')}</SectionLabel>
-      <FormTextField
-        control={control}
-        name="replyAddress"
-        icon="email-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        label={t('feedback.replyAddress')}
-        placeholder={t('feedback.replyPlaceholder')}
-        hint={t('feedback.replyHint')}
-        error={formState.errors.replyAddress && t('feedback.replyInvalid')}
-        readOnly={request.isPending}
-      />
+      <Card title={t('feedback.message')}>
+        <FormTextField
+          multiline
+          control={control}
+          name="message"
+          label={t('feedback.message')}
+          placeholder={t('feedback.messagePlaceholder')}
+          lengthLimit={MAX_MESSAGE_LENGTH}
+          requiredMessage={t('feedback.messageRequired')}
+          readOnly={request.isPending}
+          inputStyle={styles.message}
+        />
+      </Card>
+      <Card title={t('feedback.replyAddress')}>
+        <FormTextField
+          control={control}
+          name="replyAddress"
+          icon="email-outline"
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          label={t('feedback.replyAddress')}
+          placeholder={t('feedback.replyPlaceholder')}
+          hint={t('feedback.replyHint')}
+          error={formState.errors.replyAddress && t('feedback.replyInvalid')}
+          readOnly={request.isPending}
+        />
+      </Card>
       <DiagnosticsField control={control} diagnostics={diagnostics} />
     </Screen>
   );

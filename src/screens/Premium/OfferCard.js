@@ -1,8 +1,8 @@
+import { SelectionMark } from '../../components/SelectionMark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/createStyles';
@@ -28,11 +28,7 @@ export function OfferCard({ offer, selected, disabled, onPress }) {
       style={[styles.card, selected && styles.selectedCard]}
       onPress={onPress}
     >
-      <Icon
-        name={selected ? 'check-circle' : 'circle-outline'}
-        size={22}
-        color={selected ? 'primary' : 'outline'}
-      />
+      <SelectionMark selected={selected} />
       <View style={styles.content}>
         <View style={styles.description}>
           <View style={styles.nameLine}>

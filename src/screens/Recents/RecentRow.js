@@ -1,3 +1,4 @@
+import { SelectionMark } from '../../components/SelectionMark';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { selectRecords, selectTimeContext } from '../../application/selectors';
-import { Icon } from '../../components/Icon';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -14,7 +14,7 @@ import {
   describeRecord,
   getTarget,
 } from '../../domain/occurrences/occurrences';
-import { spacing } from '../../theme/tokens';
+import { LIST_ROW_STYLE, spacing } from '../../theme/tokens';
 import { RestoreButton } from './RestoreButton';
 import { useTimesText } from './useTimesText';
 
@@ -72,13 +72,7 @@ export const RecentRow = memo(function RecentRow({
         onPress={isSelecting ? toggleRow : openDetail}
         onLongPress={toggleRow}
       >
-        {isSelecting ? (
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            size={22}
-            color={isSelected ? 'primary' : 'outline'}
-          />
-        ) : null}
+        {isSelecting ? <SelectionMark selected={isSelected} /> : null}
         <RowContent title={title} times={times} status={status} />
       </Touchable>
       {isRestorable && !isSelecting ? (
@@ -89,13 +83,7 @@ export const RecentRow = memo(function RecentRow({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { ...LIST_ROW_STYLE, paddingVertical: spacing.md },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 
 export function RecentsEmptyState({ isFiltered, onClearFilter }) {
@@ -15,13 +14,9 @@ export function RecentsEmptyState({ isFiltered, onClearFilter }) {
         tone="neutral"
         title={t('recents.noResults.title')}
         message={t('recents.noResults.message')}
-      >
-        <Button
-          variant="tonal"
-          label={t('recents.noResults.action')}
-          onPress={onClearFilter}
-        />
-      </EmptyState>
+        actionLabel={t('recents.noResults.action')}
+        onAction={onClearFilter}
+      />
     );
   }
   return (
@@ -29,12 +24,8 @@ export function RecentsEmptyState({ isFiltered, onClearFilter }) {
       icon="history"
       title={t('recents.empty.title')}
       message={t('recents.empty.message')}
-    >
-      <Button
-        variant="tonal"
-        label={t('recents.empty.action')}
-        onPress={() => navigation.navigate('Schedule')}
-      />
-    </EmptyState>
+      actionLabel={t('recents.empty.action')}
+      onAction={() => navigation.navigate('Schedule')}
+    />
   );
 }

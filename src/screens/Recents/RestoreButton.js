@@ -15,7 +15,7 @@ export function RestoreButton({ occurrence }) {
     <Chip
       role="button"
       icon="restore"
-      label={t('recents.restore')}
+      label={t('common.restore')}
       accessibilityLabel={t('recents.restoreTitle', {
         title: occurrence.title,
       })}

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Hero } from '../../components/Hero';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { spacing } from '../../theme/tokens';
 
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation();
@@ -17,7 +15,6 @@ export function RestoreScreen({ navigation }) {
         icon="backup-restore"
         title={t('backup.restore.title')}
         message={t('backup.restore.message')}
-        style={styles.hero}
       />
       <RowGroup>
         <ListRow
@@ -38,7 +35,3 @@ export function RestoreScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { paddingHorizontal: spacing.xl },
-});

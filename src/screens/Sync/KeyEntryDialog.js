@@ -66,7 +66,7 @@ export function KeyEntryDialog({ onLinked, onCancel }) {
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
-            returnKeyType="done"
+            enterKeyHint="done"
             label={t('sync.key.label')}
             hint={t('sync.enter.hint')}
             error={fieldState.error && formatFieldError(fieldState.error)}

@@ -1,3 +1,4 @@
+import { RECORD_KIND_ICONS } from '../../components/recordKindIcons';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -7,11 +8,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 
 const MAX_ROW_COUNT = 10;
-const KIND_ICONS = {
-  reminders: 'bell-outline',
-  occurrences: 'history',
-  places: 'map-marker-outline',
-};
 
 export function RejectedRecords() {
   const { t } = useTranslation();
@@ -28,7 +24,7 @@ export function RejectedRecords() {
         {records.slice(0, MAX_ROW_COUNT).map(({ kind, id, name, code }) => (
           <ListRow
             key={`${kind}/${id}`}
-            icon={KIND_ICONS[kind]}
+            icon={RECORD_KIND_ICONS[kind]}
             iconColor="warning"
             title={name || t('sync.rejected.unnamed')}
             titleLines={2}

@@ -55,7 +55,6 @@ export function SyncOverview({ onEnterKey, onNewKey }) {
       <Hero
         title={t(`sync.status.${status}.title`)}
         message={t(`sync.status.${status}.message`)}
-        style={styles.hero}
         {...STATUS_APPEARANCE[status]}
       />
       {buttons ? (
@@ -77,6 +76,5 @@ export function SyncOverview({ onEnterKey, onNewKey }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignSelf: 'center', maxWidth: 310 },
   buttons: { gap: spacing.sm, marginBottom: spacing.lg },
 });

@@ -1,3 +1,4 @@
+import { DeleteRow } from '../../components/DeleteRow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,6 @@ import {
   selectKeyProblem,
 } from '../../application/sync/syncSelectors';
 import { Banner } from '../../components/Banner';
-import { ListRow } from '../../components/ListRow';
 import { RemoteDeletionDialog } from '../../components/RemoteDeletionDialog';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -77,12 +77,9 @@ export function SyncScreen({ navigation, route }) {
       )}
       {hasAccount && !keyProblem ? (
         <RowGroup style={styles.deleteGroup}>
-          <ListRow
+          <DeleteRow
             icon="cloud-remove-outline"
-            iconColor="error"
             title={t('sync.delete.action')}
-            titleColor="error"
-            chevron={false}
             onPress={() => setOverlay('deletion')}
           />
         </RowGroup>

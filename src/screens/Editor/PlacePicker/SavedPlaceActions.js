@@ -1,3 +1,4 @@
+import { DeleteRow } from '../../../components/DeleteRow';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -86,12 +87,8 @@ export function SavedPlaceActions({ place, onClose }) {
           chevron={false}
           onPress={() => setAction('rename')}
         />
-        <ListRow
-          icon="trash-can-outline"
-          iconColor="error"
+        <DeleteRow
           title={t('common.delete')}
-          titleColor="error"
-          chevron={false}
           onPress={() => setAction('delete')}
         />
       </RowGroup>

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/time/zones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTimeContext } from '../../../hooks/useTimeContext';
-import { spacing } from '../../../theme/tokens';
+import { LIST_ROW_STYLE, spacing } from '../../../theme/tokens';
 import { useOffsetText } from '../useOffsetText';
 
 /** `details` are the texts of `children`, for screen readers. */
@@ -100,13 +100,7 @@ export function FloatingRow(rowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { ...LIST_ROW_STYLE, paddingVertical: spacing.md },
   names: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 
-import { useKeyboardHeight } from '../../src/components/useKeyboardHeight';
+import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
 
 function emitKeyboardEvent(name, height) {
   return act(() =>
