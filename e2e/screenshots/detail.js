@@ -1,4 +1,4 @@
-import { openReminder } from '../support/preview';
+import { scrollToReminder, openReminder } from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
 
 /** The sample reminder with `title`, after pressing the button labelled `actionKey`. */
@@ -25,5 +25,11 @@ defineScreenshots('detail', {
   snooze: defineState('Send the invoice', 'common.snooze'),
   done: defineState('Send the invoice', 'detail.markDone'),
   skipped: defineState('Call home', 'detail.skipNext'),
-  paused: defineState('Book club'),
+  paused: {
+    conditions: { sample: true },
+    async prepare({ page }) {
+      await scrollToReminder(page, 'Book club');
+      await openReminder(page, 'Book club');
+    },
+  },
 });

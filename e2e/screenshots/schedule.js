@@ -1,5 +1,9 @@
 import { createEditorDriver } from '../support/editor';
-import { advanceClockTo, changeDevice } from '../support/preview';
+import {
+  scrollToReminder,
+  advanceClockTo,
+  changeDevice,
+} from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
 
 const LONGEST_TITLE = 'Quarterly planning with every regional team '
@@ -22,11 +26,7 @@ defineScreenshots('schedule', {
   empty: { conditions: { permission: 'denied' } },
   'list-end': {
     conditions,
-    async prepare({ page }) {
-      await page.getByText('Book club').scrollIntoViewIfNeeded();
-      await page.getByText('Book club').hover();
-      await page.mouse.wheel(0, 1000);
-    },
+    prepare: ({ page }) => scrollToReminder(page, 'Book club'),
   },
   travelled: {
     conditions,

@@ -1,3 +1,5 @@
+import { expect } from './test';
+
 /** Tuesday 9 March 2027, 09:41 in Berlin. */
 const DEFAULT_CONDITIONS = {
   time: '2027-03-09T08:41:00Z',
@@ -43,6 +45,16 @@ export async function submitDateTime(page, value) {
   const dialog = page.getByRole('dialog').last();
   await dialog.locator('input').fill(value);
   await dialog.getByRole('button').last().click();
+}
+
+/** Scrolls the Schedule until its virtualized list renders the row with `title`. */
+export async function scrollToReminder(page, title) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5 * height);
+    await expect(page.getByText(title)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
 }
 
 /** Opens Detail from the first Schedule row of the reminder with `title`. */
