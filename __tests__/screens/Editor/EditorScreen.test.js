@@ -149,7 +149,9 @@ describe('early alerts', () => {
     expect(
       screen.getByRole('checkbox', { name: '1 day before' }),
     ).toBeDisabled();
-    expect(screen.getByText(/^6 early alerts is the limit/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^You can have up to 6 early alerts/),
+    ).toBeOnTheScreen();
   });
 
   it('keep an imported offset that is not a standard choice', async () => {
@@ -192,6 +194,22 @@ describe('validation', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Use 120 characters or fewer.',
     );
+  });
+
+  it('warns before Save that another zone puts the time in the past', async () => {
+    await startNewReminder();
+
+    await chooseZone('Tokyo');
+
+    expect(screen.getByText(PAST_TIME_ERROR)).toBeOnTheScreen();
+  });
+
+  it('does not warn about the unchanged time of a past reminder', async () => {
+    await startEditing(
+      buildReminder({ wallDate: '2027-03-09', recurrence: null }),
+    );
+
+    expect(screen.queryByText(PAST_TIME_ERROR)).not.toBeOnTheScreen();
   });
 
   it('refuses a past time and states the current time in its zone', async () => {

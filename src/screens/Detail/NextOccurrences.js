@@ -14,31 +14,41 @@ import { useDueTimeText } from '../../hooks/useDueTimeText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
 
-/** '07:30 AEDT', after the weekday in `tz` when the local date differs. */
-function TargetTime({ dueMs, tz }) {
+/** When the dates differ, the target time names its weekday on a second line. */
+function OccurrenceTimes({ occurrence: { dueMs, tz, floating, status } }) {
   const { formatTime, formatWeekday } = useFormatters();
   const { deviceZone } = useTimeContext();
   const target = convertUtcToWallTime(dueMs, tz);
   const local = convertUtcToWallTime(dueMs, deviceZone);
-  const parts = [
-    target.date !== local.date && formatWeekday(target.date),
+  const isOtherDate = target.date !== local.date;
+  const targetParts = [
+    isOtherDate && formatWeekday(target.date),
     formatTime(target.time),
     getZoneAbbreviation(tz, dueMs),
   ];
 
   return (
-    <Text variant="caption" color="onSurfaceVariant">
-      {parts.filter(Boolean).join(' ')}
-    </Text>
+    <View style={isOtherDate ? styles.stackedTimes : styles.group}>
+      {floating ? null : (
+        <Text variant="caption" color="onSurfaceVariant">
+          {targetParts.filter(Boolean).join(' ')}
+        </Text>
+      )}
+      <Text
+        variant="timeSmall"
+        color={status === 'upcoming' ? 'primary' : 'onSurfaceVariant'}
+      >
+        {formatTime(local.time)}
+      </Text>
+    </View>
   );
 }
 
 function OccurrenceRow({ occurrence, shiftMin = 0 }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { describeDueTime, formatLocalDate, formatZonedTime } =
-    useDueTimeText();
-  const { dueMs, tz, floating, status } = occurrence;
+  const { describeDueTime, formatLocalDate } = useDueTimeText();
+  const { dueMs, status } = occurrence;
   const isUpcoming = status === 'upcoming';
 
   return (
@@ -63,15 +73,7 @@ function OccurrenceRow({ occurrence, shiftMin = 0 }) {
           />
         ) : null}
       </View>
-      <View style={styles.group}>
-        {floating ? null : <TargetTime dueMs={dueMs} tz={tz} />}
-        <Text
-          variant="timeSmall"
-          color={isUpcoming ? 'primary' : 'onSurfaceVariant'}
-        >
-          {formatZonedTime(dueMs)}
-        </Text>
-      </View>
+      <OccurrenceTimes occurrence={occurrence} />
     </View>
   );
 }
@@ -113,6 +115,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -131,5 +134,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  stackedTimes: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   resolved: { textDecorationLine: 'line-through' },
 });

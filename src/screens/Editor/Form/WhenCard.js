@@ -1,3 +1,4 @@
+import { Text } from '../../../components/Text';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,31 +19,39 @@ import { ClockChangeNotice } from './ClockChangeNotice';
 import { PreviewLine } from './PreviewLine';
 import { ZoneField } from './ZoneField';
 
-function PastTimeError({ tz }) {
+/** A hint while the user is still choosing, and an error after Save. */
+function PastTimeMessage({ tz, isError }) {
   const { t, i18n } = useTranslation();
   const { formatShortDate, formatTime } = useFormatters();
   const now = convertUtcToWallTime(useTimeContext().nowMs, tz);
+  const message = t('editor.errors.past', {
+    city: getZoneCity(tz, i18n.language),
+    date: formatShortDate(now.date),
+    time: formatTime(now.time),
+  });
 
-  return (
-    <FieldError
-      message={t('editor.errors.past', {
-        city: getZoneCity(tz, i18n.language),
-        date: formatShortDate(now.date),
-        time: formatTime(now.time),
-      })}
-    />
+  return isError ? (
+    <FieldError message={message} />
+  ) : (
+    <Text variant="captionMedium" color="warning">
+      {message}
+    </Text>
   );
 }
 
 export function WhenCard({ onLayout }) {
   const { t } = useTranslation();
   const { nowMs, deviceZone } = useTimeContext();
-  const { errors } = useFormState();
+  const { dirtyFields, errors } = useFormState();
   const setFields = useSetFields();
   const schedule = useFormSchedule();
   const { tz, floating } = schedule;
   const dueDate = findPreviewDueDate(schedule, nowMs);
   const preview = { dueMs: dueDate.dueMs, tz, deviceZone, floating };
+  const isTimeChanged =
+    dirtyFields.tz || dirtyFields.wallDate || dirtyFields.wallTime;
+  const isMovedToPast =
+    isTimeChanged && !schedule.recurrence && dueDate.dueMs <= nowMs;
 
   function changeDate(wallDate) {
     setFields({ wallDate, recurrence: moveRecurrence(schedule, wallDate) });
@@ -66,7 +75,9 @@ export function WhenCard({ onLayout }) {
           onChange={wallTime => setFields({ wallTime })}
         />
       </View>
-      {errors.wallTime ? <PastTimeError tz={tz} /> : null}
+      {errors.wallTime || isMovedToPast ? (
+        <PastTimeMessage tz={tz} isError={Boolean(errors.wallTime)} />
+      ) : null}
       <ZoneField {...preview} />
       <View style={styles.bands}>
         <HourBands {...preview} />
