@@ -20,7 +20,8 @@ module.exports = {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   },
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
-  testTimeout: 60000,
+  // With a cold cache, the first test of a file waits for Babel.
+  testTimeout: 180000,
   moduleNameMapper: {
     // Metro resolves this package to its source.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
