@@ -244,7 +244,7 @@ describe('validation', () => {
 
   it('scrolls to the card of the first error', async () => {
     await startNewReminder();
-    await fireEvent(getHeading('When'), 'layout', {
+    await fireEvent(getHeading('When').parent, 'layout', {
       nativeEvent: { layout: { y: 130 } },
     });
     await setTime('06:00');
