@@ -3,7 +3,7 @@ import {
   dismissOccurrences,
   markOccurrenceDone,
   restoreOccurrence,
-  skipNextOccurrence,
+  skipOccurrence,
   snoozeOccurrence,
 } from '../../src/application/occurrenceThunks';
 import {
@@ -88,21 +88,21 @@ describe('dismissOccurrences', () => {
   });
 });
 
-describe('skipNextOccurrence', () => {
-  it('skips one more occurrence each time', async () => {
+describe('skipOccurrence', () => {
+  it('skips only its target when repeated', async () => {
     const phone = await launchPhoneWithReminder();
 
-    await phone.dispatch(skipNextOccurrence(reminderId));
-    await phone.dispatch(skipNextOccurrence(reminderId));
+    await phone.dispatch(skipOccurrence(firstTarget));
+    await phone.dispatch(skipOccurrence(firstTarget));
 
-    expect(phone.listAlertTimes()[0]).toBe('2027-03-12T07:00Z');
+    expect(phone.listAlertTimes()[0]).toBe('2027-03-11T07:00Z');
   });
 
   it('leaves the reminder unchanged', async () => {
     const phone = await launchPhoneWithReminder();
     const expectedReminder = phone.select(selectReminder, reminderId);
 
-    await phone.dispatch(skipNextOccurrence(reminderId));
+    await phone.dispatch(skipOccurrence(firstTarget));
 
     expect(phone.select(selectReminder, reminderId)).toBe(expectedReminder);
   });
@@ -110,14 +110,14 @@ describe('skipNextOccurrence', () => {
   it('does not skip a one-off', async () => {
     const phone = await launchPhoneWithReminder({ recurrence: null });
 
-    await phone.dispatch(skipNextOccurrence(reminderId));
+    await phone.dispatch(skipOccurrence(firstTarget));
 
     expect(phone.listAlertTimes()).toEqual(['2027-03-10T07:00Z']);
   });
 
   it('schedules the alert again after Undo', async () => {
     const phone = await launchPhoneWithReminder();
-    const snapshot = await phone.dispatch(skipNextOccurrence(reminderId));
+    const snapshot = await phone.dispatch(skipOccurrence(firstTarget));
 
     await phone.dispatch(undoUserAction(snapshot));
 
@@ -129,7 +129,7 @@ describe('skipNextOccurrence', () => {
 
     beforeEach(async () => {
       phone = await launchPhoneWithReminder();
-      const snapshot = await phone.dispatch(skipNextOccurrence(reminderId));
+      const snapshot = await phone.dispatch(skipOccurrence(firstTarget));
       await phone.dispatch(undoUserAction(snapshot));
       await phone.dispatch(pauseReminder(reminderId));
       await phone.dispatch(resumeReminder(reminderId));
@@ -151,7 +151,7 @@ describe('skipNextOccurrence', () => {
 describe('restoreOccurrence', () => {
   it('schedules the alert of a skipped occurrence again', async () => {
     const phone = await launchPhoneWithReminder();
-    await phone.dispatch(skipNextOccurrence(reminderId));
+    await phone.dispatch(skipOccurrence(firstTarget));
 
     await phone.dispatch(restoreOccurrence(firstTarget));
 
@@ -160,7 +160,7 @@ describe('restoreOccurrence', () => {
 
   it('leaves a skipped occurrence whose time has passed', async () => {
     const phone = await launchPhoneWithReminder();
-    await phone.dispatch(skipNextOccurrence(reminderId));
+    await phone.dispatch(skipOccurrence(firstTarget));
     await phone.advanceTo('2027-03-10T07:00Z');
 
     await phone.dispatch(restoreOccurrence(firstTarget));

@@ -1,9 +1,9 @@
+import { skipNextOccurrence } from '../../test/skipNextOccurrence';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import {
   markOccurrenceDone,
-  skipNextOccurrence,
   snoozeOccurrence,
 } from '../../src/application/occurrenceThunks';
 import { selectRecentEntries } from '../../src/application/recentsSelectors';

@@ -20,8 +20,8 @@ export function snoozeOccurrence(target, snoozeMin) {
   return commitUserAction(planSnooze, { target, snoozeMin });
 }
 
-export function skipNextOccurrence(reminderId) {
-  return commitUserAction(planSkip, reminderId);
+export function skipOccurrence(target) {
+  return commitUserAction(planSkip, target);
 }
 
 export function restoreOccurrence(target) {

@@ -1,7 +1,4 @@
-import {
-  deleteOccurrences,
-  skipNextOccurrence,
-} from '../../../src/application/occurrenceThunks';
+import { deleteOccurrences } from '../../../src/application/occurrenceThunks';
 import {
   selectBadgeCount,
   selectRecords,
@@ -23,6 +20,7 @@ import {
   buildTarget,
 } from '../../../test/builders';
 import { launchPhone, launchPhoneWithReminder } from '../../../test/phone';
+import { skipNextOccurrence } from '../../../test/skipNextOccurrence';
 
 const REMINDER = buildReminder();
 const EARLIER = '2027-03-09T07:00:00.000Z';

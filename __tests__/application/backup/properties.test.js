@@ -4,7 +4,6 @@ import {
   deleteOccurrences,
   dismissOccurrences,
   markOccurrenceDone,
-  skipNextOccurrence,
   snoozeOccurrence,
 } from '../../../src/application/occurrenceThunks';
 import {
@@ -33,6 +32,7 @@ import {
 } from '../../../test/builders';
 import versionOneBackup from '../../../test/fixtures/backup-v1.json';
 import { launchPhone } from '../../../test/phone';
+import { skipNextOccurrence } from '../../../test/skipNextOccurrence';
 
 const SEED = 20270309;
 const VALID_TEXT = JSON.stringify(versionOneBackup);

@@ -5,7 +5,6 @@ import {
   dismissOccurrences,
   markOccurrenceDone,
   restoreOccurrence,
-  skipNextOccurrence,
   snoozeOccurrence,
 } from '../../../src/application/occurrenceThunks';
 import {
@@ -33,6 +32,7 @@ import {
 } from '../../../test/builders';
 import { createFakeServer } from '../../../test/fakes/server';
 import { flushPromises } from '../../../test/phone';
+import { skipNextOccurrence } from '../../../test/skipNextOccurrence';
 import {
   launchLinkedPhone,
   launchSyncedPhone,

@@ -1,6 +1,5 @@
 import {
   markOccurrenceDone,
-  skipNextOccurrence,
   snoozeOccurrence,
 } from '../../../src/application/occurrenceThunks';
 import {
@@ -20,6 +19,7 @@ import {
 import { exportText, replaceWithText } from '../../../test/backups';
 import { buildDraft, buildReminder, buildTarget } from '../../../test/builders';
 import { flushPromises } from '../../../test/phone';
+import { skipNextOccurrence } from '../../../test/skipNextOccurrence';
 import {
   launchLinkedPhone,
   launchSecondPhone,

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../time/calendar';
 import { listSoonestAlerts } from './alerts';
 
 // iOS keeps 64 pending notifications: 60 alerts, 3 refills and 1 test alert.
-export const MAX_ALERT_COUNT = 60;
+const MAX_ALERT_COUNT = 60;
 const MAX_NAMED_REFILL_COUNT = 2;
 
 /** Adds to each alert the badge count at the time that it fires. */

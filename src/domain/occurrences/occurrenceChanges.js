@@ -4,9 +4,7 @@ import { MINUTE_MS } from '../time/calendar';
 import { createOccurrenceRecord, UPCOMING_FIELDS } from './occurrenceRecord';
 import {
   canRestore,
-  findNextOccurrence,
   findOccurrence,
-  getLiveReminder,
   isDeleted,
   isResolved,
 } from './occurrences';
@@ -60,11 +58,13 @@ export function planDismissal(records, targets, context) {
   return resolveOccurrences(occurrences, 'dismissed', context);
 }
 
-export function planSkip(records, reminderId, context) {
-  const reminder = getLiveReminder(records, reminderId);
-  const next =
-    reminder?.recurrence && findNextOccurrence(records, reminder, context);
-  return next ? resolveOccurrences([next], 'skipped', context) : {};
+export function planSkip(records, target, context) {
+  const occurrences = listUnresolvedOccurrences(
+    records,
+    [target],
+    context,
+  ).filter(occurrence => occurrence.reminder?.recurrence);
+  return resolveOccurrences(occurrences, 'skipped', context);
 }
 
 export function planSnooze(records, { target, snoozeMin }, context) {

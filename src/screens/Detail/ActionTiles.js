@@ -1,9 +1,10 @@
+import { getTarget } from '../../domain/occurrences/occurrences';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { skipNextOccurrence } from '../../application/occurrenceThunks';
+import { skipOccurrence } from '../../application/occurrenceThunks';
 import {
   pauseReminder,
   resumeReminder,
@@ -57,7 +58,7 @@ export function ActionTiles({ detail, onSnooze, onDirections }) {
       navigation.replaceParams({ reminderId: reminder.id });
     }
     dispatchUndoable(
-      skipNextOccurrence(reminder.id),
+      skipOccurrence(getTarget(skippableOccurrence)),
       t('detail.toast.skipped', { date }),
     );
   }
