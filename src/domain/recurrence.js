@@ -154,6 +154,11 @@ export function listDueDates(
   return dueDates;
 }
 
+/** Returns the first `{ wallDate, dueMs }` strictly after `afterMs`, or null. */
+export function findNextDueDate(schedule, afterMs) {
+  return listDueDates(schedule, { afterMs, limit: 1 })[0] ?? null;
+}
+
 /** Returns up to `limit` due times strictly after `afterMs`, ascending. */
 export function listDueTimes(schedule, { afterMs, limit }) {
   return listDueDates(schedule, { afterMs, limit }).map(({ dueMs }) => dueMs);

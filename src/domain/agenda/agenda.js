@@ -1,4 +1,5 @@
 /** The rows of the Schedule's views. */
+import { findPreviewDueDate } from '../editor/schedulePreview';
 import { memoize } from '../memoize';
 import { createOccurrenceId } from '../occurrences/occurrenceId';
 import {
@@ -9,9 +10,8 @@ import {
   isResolved,
 } from '../occurrences/occurrences';
 import { createRecordFilter } from '../records/recordTable';
-import { listDueDates } from '../recurrence';
+import { findNextDueDate, listDueDates } from '../recurrence';
 import {
-  findNextWallDate,
   getEffectiveZone,
   getSchedule,
   listActiveReminders,
@@ -54,7 +54,7 @@ const getRecordFilterFrom = memoize(fromDate =>
  * Returns `hasRecord(reminderId, wallDate)` for future due dates. One without a
  * stored record is upcoming, and needs no occurrence id to tell.
  */
-function createRecordTest(records, { nowMs }) {
+function createRecordPredicate(records, { nowMs }) {
   // No zone's date is more than a day behind that of UTC.
   const fromDate = addDays(convertUtcToWallDate(nowMs, 'UTC'), -1);
   const recordsByReminderId = groupBy(
@@ -116,23 +116,15 @@ export function groupPendingOccurrences(pendingOccurrences) {
 }
 
 /** The next due date of a paused `reminder`, or the start of an ended one. */
-export function getNominalDueDate(reminder, context) {
-  const wallDate = findNextWallDate(reminder, context) ?? reminder.wallDate;
-  const tz = getEffectiveZone(reminder, context.deviceZone);
-  return {
-    wallDate,
-    dueMs: convertWallTimeToUtc(wallDate, reminder.wallTime, tz),
-  };
+export function getNominalDueDate(reminder, { nowMs, deviceZone }) {
+  return findPreviewDueDate(getSchedule(reminder, deviceZone), nowMs);
 }
 
 function listNextEntries(records, context) {
   const { nowMs, deviceZone } = context;
-  const hasRecord = createRecordTest(records, context);
+  const hasRecord = createRecordPredicate(records, context);
   return listActiveReminders(records.reminders).flatMap(reminder => {
-    let [next] = listDueDates(getSchedule(reminder, deviceZone), {
-      afterMs: nowMs,
-      limit: 1,
-    });
+    let next = findNextDueDate(getSchedule(reminder, deviceZone), nowMs);
     if (next && hasRecord(reminder.id, next.wallDate)) {
       next = findNextOccurrence(records, reminder, context);
     }
@@ -168,7 +160,7 @@ export function buildOverviewAgenda(records, pendingOccurrences, context) {
 
 function listUpcomingEntries(records, timeRange, context) {
   const { nowMs, deviceZone } = context;
-  const hasRecord = createRecordTest(records, context);
+  const hasRecord = createRecordPredicate(records, context);
 
   function isUpcoming(reminder, dueDate) {
     if (!hasRecord(reminder.id, dueDate.wallDate)) {

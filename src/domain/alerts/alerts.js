@@ -5,7 +5,7 @@ import {
   getTarget,
   isResolved,
 } from '../occurrences/occurrences';
-import { listDueDates } from '../recurrence';
+import { findNextDueDate } from '../recurrence';
 import {
   getSchedule,
   listActiveReminders,
@@ -88,8 +88,7 @@ function insertByFireTime(sortedItems, item) {
  * earliest alert as `fireAtMs`, or null when the series has ended.
  */
 function createCursor(reminder, afterMs, deviceZone) {
-  const schedule = getSchedule(reminder, deviceZone);
-  const [dueDate] = listDueDates(schedule, { afterMs, limit: 1 });
+  const dueDate = findNextDueDate(getSchedule(reminder, deviceZone), afterMs);
   if (!dueDate) {
     return null;
   }

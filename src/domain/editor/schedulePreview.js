@@ -1,4 +1,4 @@
-import { listDueDates } from '../recurrence';
+import { findNextDueDate, listDueDates } from '../recurrence';
 import { DAY_MS } from '../time/calendar';
 import {
   classifyWallTime,
@@ -10,16 +10,14 @@ const LOOKAHEAD_COUNT = 31;
 const LOOKAHEAD_MS = 366 * DAY_MS;
 
 /**
- * The occurrence that stands for `schedule` in the Editor: the next one, or the
- * start if none remains.
+ * The next due date of `schedule`, or its start if none remains.
  *
  * @returns {{ wallDate: string, dueMs: number }}
  */
 export function findPreviewDueDate(schedule, nowMs) {
   const { wallDate, wallTime, tz } = schedule;
-  const [nextDueDate] = listDueDates(schedule, { afterMs: nowMs, limit: 1 });
   return (
-    nextDueDate ?? {
+    findNextDueDate(schedule, nowMs) ?? {
       wallDate,
       dueMs: convertWallTimeToUtc(wallDate, wallTime, tz),
     }

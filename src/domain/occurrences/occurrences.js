@@ -1,6 +1,6 @@
 import { isLive } from '../records/records';
 import { getRecord } from '../records/recordTable';
-import { listDueDates } from '../recurrence';
+import { findNextDueDate } from '../recurrence';
 import {
   getEffectiveZone,
   getSchedule,
@@ -196,13 +196,13 @@ function* iterateFutureOccurrences(records, reminder, context) {
     return;
   }
   const schedule = getSchedule(reminder, context.deviceZone);
-  let [dueDate] = listDueDates(schedule, { afterMs: context.nowMs, limit: 1 });
+  let dueDate = findNextDueDate(schedule, context.nowMs);
   while (dueDate) {
     const occurrence = describeDueDate(records, reminder, dueDate, context);
     if (occurrence.dueMs > context.nowMs) {
       yield occurrence;
     }
-    [dueDate] = listDueDates(schedule, { afterMs: dueDate.dueMs, limit: 1 });
+    dueDate = findNextDueDate(schedule, dueDate.dueMs);
   }
 }
 

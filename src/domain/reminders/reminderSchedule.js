@@ -1,7 +1,7 @@
 import { createOccurrenceId } from '../occurrences/occurrenceId';
 import { isLive } from '../records/records';
 import { createRecordFilter } from '../records/recordTable';
-import { findWallDate, listDueDates } from '../recurrence';
+import { findNextDueDate, findWallDate } from '../recurrence';
 
 /** Whether `reminder` produces occurrences and alerts. */
 export function isActive(reminder) {
@@ -27,10 +27,7 @@ export function getSchedule(reminder, deviceZone) {
 
 /** The wall date of the first due time after `nowMs`, or null. */
 export function findNextWallDate(reminder, { nowMs, deviceZone }) {
-  const [dueDate] = listDueDates(getSchedule(reminder, deviceZone), {
-    afterMs: nowMs,
-    limit: 1,
-  });
+  const dueDate = findNextDueDate(getSchedule(reminder, deviceZone), nowMs);
   return dueDate?.wallDate ?? null;
 }
 
