@@ -20,7 +20,7 @@ it('changes nothing before the due time', () => {
   );
 });
 
-it('generates a pending occurrence that any user action beats', () => {
+it('generates a pending occurrence with the epoch as updatedAt', () => {
   const records = buildRecords({ reminders: [reminder] });
 
   expect(reconcile(records, atDueTime).occurrences).toEqual([

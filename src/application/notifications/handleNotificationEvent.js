@@ -1,4 +1,4 @@
-import { isAdvanceNotice } from '../../domain/alerts/notificationRules';
+import { hasFiredBeforeDueTime } from '../../domain/alerts/notificationRules';
 import {
   dismissOccurrences,
   markOccurrenceDone,
@@ -18,7 +18,7 @@ function createButtonThunk(type, notification, state, clock) {
     return markOccurrenceDone(target);
   }
   const context = readTimeContext(state, clock);
-  return isAdvanceNotice(selectRecords(state), notification, context)
+  return hasFiredBeforeDueTime(selectRecords(state), notification, context)
     ? refreshSchedule()
     : dismissOccurrences([target]);
 }

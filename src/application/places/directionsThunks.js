@@ -7,13 +7,13 @@ import { updateSettings } from '../settingsThunks';
 
 /** Resolves with the ids of the installed third-party navigation apps. */
 export function detectNavigationApps() {
-  return async (_dispatch, _getState, { device, links }) => {
+  return async (dispatch, getState, { device, links }) => {
     const detections = await Promise.all(
       INSTALLABLE_APP_IDS.map(appId =>
         links.canOpenUrl(buildDetectionUrl(appId, device.getPlatform())),
       ),
     );
-    return INSTALLABLE_APP_IDS.filter((_appId, index) => detections[index]);
+    return INSTALLABLE_APP_IDS.filter((appId, index) => detections[index]);
   };
 }
 
@@ -22,7 +22,7 @@ export function detectNavigationApps() {
  * the app cannot be opened.
  */
 export function openDirections(appId, place) {
-  return async (dispatch, _getState, { device, links }) => {
+  return async (dispatch, getState, { device, links }) => {
     await links.openUrl(buildDirectionsUrl(appId, place, device.getPlatform()));
     await dispatch(updateSettings({ navApp: appId }));
   };

@@ -13,7 +13,7 @@ const FAILED_SEARCH = { status: 'failed', results: [] };
  * `coordinates` are rounded before they leave the device.
  */
 export function searchPlaces({ coordinates, ...request }) {
-  return async (_dispatch, _getState, { network, placeSearch }) => {
+  return async (dispatch, getState, { network, placeSearch }) => {
     try {
       if (!(await network.isConnected())) {
         return FAILED_SEARCH;

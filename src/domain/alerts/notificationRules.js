@@ -13,7 +13,11 @@ import { canAlert, listOccurrenceAlerts } from './alerts';
 // Android discards a trigger that is overdue by more than this.
 const MAX_DELIVERY_DELAY_MS = DAY_MS;
 
-function needsAttention(occurrence) {
+/**
+ * Whether the triggers and displayed notifications of `occurrence` are valid.
+ * Those of a rescheduled one-off are not, unless the user snoozed it afterwards.
+ */
+function hasValidNotifications(occurrence) {
   if (!canAlert(occurrence) || isDeleted(occurrence)) {
     return false;
   }
@@ -28,7 +32,7 @@ function needsAttention(occurrence) {
 function findElapsedAlert(records, trigger, context) {
   const occurrence =
     trigger.target && findOccurrence(records, trigger.target, context);
-  if (!needsAttention(occurrence)) {
+  if (!hasValidNotifications(occurrence)) {
     return undefined;
   }
   return listOccurrenceAlerts(occurrence).find(
@@ -37,7 +41,7 @@ function findElapsedAlert(records, trigger, context) {
 }
 
 /**
- * Sorts the `triggers` that are absent from the alert plan. One that is still
+ * Classifies the `triggers` that are absent from the alert plan. One that is
  * valid and only delayed, as inexact alarms are, is in neither result.
  *
  * @returns {{ obsoleteIds: string[], missedAlerts: object[] }} Triggers to
@@ -61,21 +65,22 @@ export function classifyUnplannedTriggers(records, triggers, context) {
   return { obsoleteIds, missedAlerts };
 }
 
-/** The ids of displayed `notifications` that no longer need attention. */
+/** The ids of displayed `notifications` that are no longer valid. */
 export function listObsoleteDisplayedIds(records, notifications, context) {
   return notifications
     .filter(({ kind, target }) => {
       if (!target) {
         return kind === 'refill';
       }
-      return !needsAttention(findOccurrence(records, target, context));
+      return !hasValidNotifications(findOccurrence(records, target, context));
     })
     .map(notification => notification.id);
 }
 
 /**
- * The ids of reminders that `triggers` do not show to have rung: a due trigger
- * is overdue, or the alert window ran out before a series ended.
+ * The ids of reminders whose last due alert may be undelivered: those with an
+ * overdue due trigger. Without any due trigger, the alert window may have been
+ * exhausted, so the result is every recurring reminder.
  */
 export function listUndeliveredReminderIds(records, triggers, nowMs) {
   const dueTriggers = triggers.filter(trigger => trigger.kind === 'due');
@@ -93,7 +98,7 @@ export function listUndeliveredReminderIds(records, triggers, nowMs) {
  * Whether `notification` fired before its occurrence was due, in which case
  * Dismiss closes it without resolving the occurrence.
  */
-export function isAdvanceNotice(records, notification, context) {
+export function hasFiredBeforeDueTime(records, notification, context) {
   if (notification.kind !== 'snooze') {
     return notification.kind === 'early';
   }

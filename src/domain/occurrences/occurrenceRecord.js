@@ -4,7 +4,7 @@ import { getEffectiveZone } from '../reminders/reminderSchedule';
 import { convertWallTimeToUtc } from '../time/zones';
 import { createOccurrenceId } from './occurrenceId';
 
-/** The `updatedAt` of a generated occurrence, which any user action beats. */
+/** The `updatedAt` of a generated occurrence, older than any user action. */
 export const GENERATED_UPDATED_AT = formatInstant(0);
 
 /** The fields of an occurrence that is not due and that no action affects. */

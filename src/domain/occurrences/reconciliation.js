@@ -46,8 +46,8 @@ function generateOccurrences(records, reminder, dueDates, { deviceZone }) {
 }
 
 /**
- * Alerts count from now, so a floating reminder also rings for a date before
- * `nextWallDate` that is still ahead in this zone. This returns that date.
+ * The date before `nextWallDate` whose wall time is still ahead in this zone, or
+ * null. A floating reminder alerts on that date, so it needs an occurrence too.
  */
 function findRewoundWallDate(reminder, context) {
   if (!reminder.floating) {
@@ -56,6 +56,9 @@ function findRewoundWallDate(reminder, context) {
   // The last edit bounds the backlog that a clock set backwards could create.
   const nowMs = Math.max(context.nowMs, Date.parse(reminder.updatedAt));
   const wallDate = findNextWallDate(reminder, { ...context, nowMs });
+  if (wallDate === null) {
+    return null;
+  }
   const { nextWallDate } = reminder;
   return nextWallDate === null || wallDate < nextWallDate ? wallDate : null;
 }
@@ -72,8 +75,8 @@ function settleUpcomingRecord(record, reminder, { deviceZone }) {
     record.wallDate,
     deviceZone,
   );
-  // A tombstone stands if the reminder changed after the due time. Otherwise it
-  // comes from a device that had an outdated reminder.
+  // A tombstone is kept if the reminder changed after the due time. Otherwise
+  // it comes from a device that had an outdated reminder.
   if (record.deleted && reminder.updatedAt >= dueUtc) {
     return null;
   }

@@ -33,8 +33,8 @@ export function formatInstant(instantMs) {
 }
 
 /**
- * Applies `fields` to the record that a user action targets. The result beats
- * the previous version in sync even when the device clock is behind.
+ * Applies `fields` to the record that a user action targets. The result is newer
+ * than the previous version even when the device clock is behind.
  */
 export function applyUserEdit(record, fields, nowMs) {
   const updatedAtMs = Math.max(nowMs, Date.parse(record.updatedAt) + 1);
@@ -42,8 +42,8 @@ export function applyUserEdit(record, fields, nowMs) {
 }
 
 /**
- * Applies `fields` as a side effect. The result beats the previous version in
- * sync, and loses to a user action on any device.
+ * Applies `fields` as a side effect. The result is newer than the previous
+ * version, and older than a later user action on any device.
  */
 export function applyAutomaticEdit(record, fields) {
   const updatedAtMs = Date.parse(record.updatedAt) + 1;
