@@ -63,10 +63,7 @@ export function createBilling() {
     onEntitlementChange(handler) {
       const subscription = new NativeEventEmitter(ZonebellBilling).addListener(
         PURCHASES_CHANGED_EVENT,
-        () =>
-          getEntitlement().then(handler, error =>
-            console.warn('Failed to read the changed entitlement', error),
-          ),
+        () => handler(),
       );
       return () => subscription.remove();
     },

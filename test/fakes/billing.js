@@ -54,7 +54,7 @@ export function createFakeBilling(overrides) {
     /** Reports an approval, or with 'none' a refund, made outside the app. */
     async changeOwnedPlan(plan) {
       state.ownedPlan = plan;
-      await entitlementChanges.emit(await getEntitlement());
+      await entitlementChanges.emit();
     },
     removeHandlers: entitlementChanges.removeHandlers,
   };
