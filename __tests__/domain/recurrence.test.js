@@ -4,6 +4,7 @@ import {
   listDueTimes,
 } from '../../src/domain/recurrence';
 import { convertUtcToWallTime } from '../../src/domain/time/zones';
+import { buildRecurrence } from '../../test/builders';
 
 function buildSchedule({
   tz = 'Europe/Berlin',
@@ -11,18 +12,11 @@ function buildSchedule({
   wallTime = '09:00',
   ...rule
 }) {
-  const defaults = {
-    interval: 1,
-    weekdays: [],
-    monthDay: null,
-    lastDayOfMonth: false,
-    endDate: null,
-  };
   return {
     tz,
     wallDate,
     wallTime,
-    recurrence: rule.freq ? { ...defaults, ...rule } : null,
+    recurrence: rule.freq ? buildRecurrence(rule) : null,
   };
 }
 

@@ -1,4 +1,3 @@
-import { selectRecords } from '../../../src/application/selectors';
 import {
   buildBackupText,
   mergeText,
@@ -11,6 +10,11 @@ import {
   buildReminder,
 } from '../../../test/builders';
 import { flushPromises, launchPhone } from '../../../test/phone';
+import {
+  failWrite,
+  readStoredRecords,
+  WRITE_FAULTS,
+} from '../../../test/storage';
 
 function buildChanges(indexes) {
   const reminders = indexes.map(index => buildReminder({ id: buildId(index) }));
@@ -26,12 +30,6 @@ function buildChanges(indexes) {
 const LOCAL_RECORDS = buildChanges([1, 2, 3]);
 const TEXT = buildBackupText(buildChanges([3, 4, 5]));
 
-/** The records that a new process would find in the storage of `phone`. */
-async function readStoredRecords(phone) {
-  const storedValues = phone.services.keyValueStore.values;
-  return (await launchPhone({ storedValues })).select(selectRecords);
-}
-
 /** Lets `successCount` writes through, and answers the others with `fault`. */
 function injectWriteFault(phone, successCount, fault) {
   const { keyValueStore } = phone.services;
@@ -43,9 +41,6 @@ function injectWriteFault(phone, successCount, fault) {
       writeCount++ < successCount ? setMany(entries) : fault(),
     );
 }
-
-const failWrite = () => Promise.reject(new Error('disk is full'));
-const interruptWrite = () => new Promise(() => {});
 
 describe.each([
   ['Merge', mergeText],
@@ -60,10 +55,7 @@ describe.each([
     return { before, after, writeCount: setMany.mock.calls.length };
   }
 
-  it.each([
-    ['fails', failWrite],
-    ['is interrupted', interruptWrite],
-  ])(
+  it.each(WRITE_FAULTS)(
     'stores the state from before or after when any write %s',
     async (name, fault) => {
       const { before, after, writeCount } = await importWithoutFault();

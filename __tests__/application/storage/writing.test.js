@@ -16,15 +16,10 @@ import {
   launchPhone,
   launchPhoneWithReminder,
 } from '../../../test/phone';
+import { readStoredRecords, WRITE_FAULTS } from '../../../test/storage';
 
 function countCharacters(values) {
   return Object.values(values).join('').length;
-}
-
-/** The records that a new process would find in the storage of `phone`. */
-async function readStoredRecords(phone) {
-  const storedValues = phone.services.keyValueStore.values;
-  return (await launchPhone({ storedValues })).select(selectRecords);
 }
 
 describe('while writes fail', () => {
@@ -92,10 +87,7 @@ describe('a save that changes a reminder and its occurrence', () => {
     expect(await readStoredRecords(phone)).toEqual(phone.select(selectRecords));
   });
 
-  it.each([
-    ['fails', () => Promise.reject(new Error('disk is full'))],
-    ['is interrupted', () => new Promise(() => {})],
-  ])(
+  it.each(WRITE_FAULTS)(
     'leaves the previous records when its write %s',
     async (description, write) => {
       const expectedRecords = phone.select(selectRecords);

@@ -55,8 +55,11 @@ beforeEach(async () => {
 afterEach(() => jest.clearAllTimers());
 
 describe('turning sync on', () => {
-  it('generates a key and asks to save it', async () => {
+  it('generates a key', async () => {
     expect(await getSyncKey(phone)).toMatch(/^[0-9A-HJKMNP-TV-Z]{26}$/);
+  });
+
+  it('asks to save a generated key', () => {
     expect(phone.select(selectIsKeyUnsaved)).toBe(true);
   });
 
@@ -199,11 +202,14 @@ describe('deleting the cloud data', () => {
     await syncPhones(tablet);
   });
 
-  it('turns sync off on every device and keeps their records', () => {
-    for (const device of [phone, tablet]) {
-      expect(device.select(selectSyncStatus)).toBe('off');
-      expect(listTitles(device)).toEqual(['Mine']);
-    }
+  it('turns sync off on every device', () => {
+    expect(phone.select(selectSyncStatus)).toBe('off');
+    expect(tablet.select(selectSyncStatus)).toBe('off');
+  });
+
+  it('keeps the records of every device', () => {
+    expect(listTitles(phone)).toEqual(['Mine']);
+    expect(listTitles(tablet)).toEqual(['Mine']);
   });
 
   it('shows a notice only on the other devices', () => {

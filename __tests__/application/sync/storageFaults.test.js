@@ -14,6 +14,7 @@ import {
   buildTarget,
 } from '../../../test/builders';
 import { flushPromises } from '../../../test/phone';
+import { WRITE_FAULTS } from '../../../test/storage';
 import {
   launchLinkedPhone,
   launchSyncedPhone,
@@ -81,10 +82,7 @@ it('stores a sync in two transactions: the pull, then the push', async () => {
   expect(await summarizeStorage()).toEqual(AFTER_PUSH);
 });
 
-describe.each([
-  ['fails', () => Promise.reject(new Error('disk is full'))],
-  ['is interrupted', () => new Promise(() => {})],
-])('when a write %s', (description, writeFaultily) => {
+describe.each(WRITE_FAULTS)('when a write %s', (description, writeFaultily) => {
   async function syncUntilFault(successfulWriteCount) {
     setMany.mockImplementation(values =>
       setMany.mock.calls.length <= successfulWriteCount
