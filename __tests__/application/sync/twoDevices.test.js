@@ -31,13 +31,10 @@ import {
 
 const REMINDER = buildReminder();
 const FIRST_TARGET = buildTarget(REMINDER, '2027-03-10');
+const TWO_PENDING_DAYS = ['2027-03-10 pending', '2027-03-11 pending'];
 
 let phone;
 let tablet;
-
-function listStatuses(device) {
-  return device.listOccurrences().map(record => record.status);
-}
 
 function getTitle(device) {
   return device.select(selectReminder, REMINDER.id)?.title;
@@ -93,7 +90,7 @@ describe('after a device was offline', () => {
     await setConnected(phone, true);
 
     for (const device of [phone, tablet]) {
-      expect(listStatuses(device)).toEqual(['done']);
+      expect(device.listHistory()).toEqual(['2027-03-10 done']);
       expect(device.select(selectBadgeCount)).toBe(0);
     }
   });
@@ -156,7 +153,7 @@ describe('after a device was offline', () => {
 
     await setConnected(tablet, true);
 
-    expect([listStatuses(phone), listStatuses(tablet)]).toEqual([[], []]);
+    expect([phone.listHistory(), tablet.listHistory()]).toEqual([[], []]);
   });
 
   it('keeps the occurrences of a reminder that was only renamed', async () => {
@@ -166,7 +163,7 @@ describe('after a device was offline', () => {
 
     await setConnected(tablet, true);
 
-    expect(listStatuses(tablet)).toEqual(['pending', 'pending']);
+    expect(tablet.listHistory()).toEqual(TWO_PENDING_DAYS);
   });
 
   it('keeps an occurrence that was marked done during a pause', async () => {
@@ -177,7 +174,7 @@ describe('after a device was offline', () => {
 
     await setConnected(tablet, true);
 
-    expect(listStatuses(phone)).toEqual(['done']);
+    expect(phone.listHistory()).toEqual(['2027-03-10 done']);
   });
 
   it('keeps Done over a later pause that clears a snooze', async () => {
@@ -191,8 +188,8 @@ describe('after a device was offline', () => {
 
     await setConnected(tablet, true);
 
-    expect(listStatuses(phone)).toEqual(['done']);
-    expect(listStatuses(tablet)).toEqual(['done']);
+    expect(phone.listHistory()).toEqual(['2027-03-10 done']);
+    expect(tablet.listHistory()).toEqual(['2027-03-10 done']);
   });
 });
 
@@ -210,8 +207,8 @@ describe('linking to an account with a newer version of a reminder', () => {
 
     await turnSyncOn(newPhone);
 
-    expect(listStatuses(newPhone)).toEqual(['pending', 'pending']);
-    expect(listStatuses(phone)).toEqual(['pending', 'pending']);
+    expect(newPhone.listHistory()).toEqual(TWO_PENDING_DAYS);
+    expect(phone.listHistory()).toEqual(TWO_PENDING_DAYS);
   });
 
   it('keeps the history from the time that sync was off', async () => {
@@ -219,7 +216,7 @@ describe('linking to an account with a newer version of a reminder', () => {
 
     await turnSyncOn(tablet);
 
-    expect(listStatuses(tablet)).toEqual(['pending', 'pending']);
+    expect(tablet.listHistory()).toEqual(TWO_PENDING_DAYS);
   });
 });
 
@@ -233,7 +230,7 @@ it('adds no backlog from a pause while the key was missing', async () => {
   await tablet.dispatch(linkWithKey(syncKey));
   await flushPromises();
 
-  expect([listStatuses(phone), listStatuses(tablet)]).toEqual([[], []]);
+  expect([phone.listHistory(), tablet.listHistory()]).toEqual([[], []]);
 });
 
 it('brings no done occurrence back after a kill between two pages', async () => {
@@ -253,7 +250,7 @@ it('brings no done occurrence back after a kill between two pages', async () => 
 
   await newPhone.launch();
 
-  expect(listStatuses(newPhone)).toEqual(['done']);
+  expect(newPhone.listHistory()).toEqual(['2027-03-10 done']);
   expect(setBadge).not.toHaveBeenCalledWith(1);
 });
 
@@ -288,8 +285,8 @@ describe('after the server’s database is restored', () => {
 
     await setConnected(tablet, true);
 
-    expect(listStatuses(tablet)).toEqual(['pending', 'pending']);
-    expect(listStatuses(phone)).toEqual(['pending', 'pending']);
+    expect(tablet.listHistory()).toEqual(TWO_PENDING_DAYS);
+    expect(phone.listHistory()).toEqual(TWO_PENDING_DAYS);
   });
 });
 
