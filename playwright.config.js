@@ -24,8 +24,7 @@ module.exports = defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.js',
-      // A reused page keeps the compiled bundle, which most of a load is spent on.
-      use: { deviceScaleFactor: 2, isMobile: true, reuseContext: true },
+      use: { deviceScaleFactor: 2, isMobile: true },
     },
   ],
   webServer: [
