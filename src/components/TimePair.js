@@ -8,19 +8,34 @@ import {
 } from '../domain/time/zones';
 import { useFormatters } from '../hooks/useFormatters';
 import { createStyles } from '../theme/createStyles';
-import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
+import { typography, COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { DayNightIcon } from './DayNightIcon';
 import { Text } from './Text';
 
-/** In a narrower window, `timeLarge` digits leave no room for their labels. */
-const LARGE_DIGITS_MIN_WIDTH = 375;
+// A large pair needs this width for padding and labels, plus that of its digits.
+const LARGE_PAIR_FIXED_WIDTH = 180;
+const PAIR_DIGITS_WIDTH_EM = 6;
+const LEADING_DAY_PERIODS_WIDTH = 56;
+
+/** The largest size, up to that of `timeLarge`, that keeps each label beside its digits. */
+function useLargeFontSize(isDayPeriodFirst) {
+  const digitsWidth =
+    useWindowDimensions().width -
+    LARGE_PAIR_FIXED_WIDTH -
+    (isDayPeriodFirst ? LEADING_DAY_PERIODS_WIDTH : 0);
+  const fontSize = Math.max(
+    digitsWidth / PAIR_DIGITS_WIDTH_EM,
+    typography.time.fontSize,
+  );
+  return Math.min(fontSize, typography.timeLarge.fontSize);
+}
 
 function ZonedTime({ time, zoneLabel, color, large }) {
   const styles = useStyles();
   const { splitTime } = useFormatters();
-  const isNarrow = useWindowDimensions().width < LARGE_DIGITS_MIN_WIDTH;
-  const largeVariant = isNarrow ? 'timeMedium' : 'timeLarge';
   const { digits, dayPeriod, isDayPeriodFirst } = splitTime(time);
+  const largeFontSize = useLargeFontSize(isDayPeriodFirst);
+  const isNarrow = largeFontSize < typography.timeLarge.fontSize;
   const dayPeriodText = dayPeriod && (
     <Text
       variant="captionStrong"
@@ -37,9 +52,10 @@ function ZonedTime({ time, zoneLabel, color, large }) {
     >
       {isDayPeriodFirst ? dayPeriodText : null}
       <Text
-        variant={large ? largeVariant : 'time'}
+        variant={large ? 'timeLarge' : 'time'}
         color={color}
         maxFontSizeMultiplier={large ? 1 : COMPACT_FONT_SCALE}
+        style={large && { fontSize: largeFontSize }}
       >
         {digits}
       </Text>

@@ -76,6 +76,5 @@ export const typography = {
   }),
   timeSmall: defineTextStyle('semiBold', 15, 20, TABULAR_FIGURES),
   time: defineTextStyle('bold', 22, 27, TABULAR_FIGURES),
-  timeMedium: defineTextStyle('bold', 26, 34, TABULAR_FIGURES),
   timeLarge: defineTextStyle('bold', 34, 42, TABULAR_FIGURES),
 };
