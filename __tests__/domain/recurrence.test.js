@@ -1,4 +1,5 @@
 import {
+  findNextOrStartDueDate,
   findWallDate,
   listDueDates,
   listDueTimes,
@@ -282,5 +283,31 @@ describe('findWallDate', () => {
     ['2027-03-23', null],
   ])('from %s returns %s', (fromDate, expected) => {
     expect(findWallDate(schedule, fromDate)).toBe(expected);
+  });
+});
+
+describe('findNextOrStartDueDate', () => {
+  const start = {
+    tz: 'Europe/Berlin',
+    wallDate: '2027-03-10',
+    wallTime: '08:00',
+  };
+  const afterMs = Date.parse('2027-03-15T12:00Z');
+
+  it('returns the next due date of a running series', () => {
+    const schedule = { ...start, recurrence: { freq: 'daily', interval: 1 } };
+
+    expect(findNextOrStartDueDate(schedule, afterMs).wallDate).toBe(
+      '2027-03-16',
+    );
+  });
+
+  it('returns the due date of a past one-off', () => {
+    const schedule = { ...start, recurrence: null };
+
+    expect(findNextOrStartDueDate(schedule, afterMs)).toEqual({
+      wallDate: '2027-03-10',
+      dueMs: Date.parse('2027-03-10T07:00Z'),
+    });
   });
 });

@@ -13,7 +13,7 @@ import {
   parseDate,
   parseTime,
 } from './time/calendar';
-import { convertWallMsToUtc } from './time/zones';
+import { convertWallMsToUtc, convertWallTimeToUtc } from './time/zones';
 
 const NO_MATCH = Infinity;
 const MAX_DATE = '9999-12-31';
@@ -157,6 +157,17 @@ export function listDueDates(
 /** Returns the first `{ wallDate, dueMs }` strictly after `afterMs`, or null. */
 export function findNextDueDate(schedule, afterMs) {
   return listDueDates(schedule, { afterMs, limit: 1 })[0] ?? null;
+}
+
+/** Like `findNextDueDate`, but returns the start of a series that has ended. */
+export function findNextOrStartDueDate(schedule, afterMs) {
+  const { wallDate, wallTime, tz } = schedule;
+  return (
+    findNextDueDate(schedule, afterMs) ?? {
+      wallDate,
+      dueMs: convertWallTimeToUtc(wallDate, wallTime, tz),
+    }
+  );
 }
 
 /** Returns up to `limit` due times strictly after `afterMs`, ascending. */

@@ -1,27 +1,7 @@
-import {
-  findClockChangeConflict,
-  findPreviewDueDate,
-} from '../../../src/domain/editor/schedulePreview';
+import { findClockChangeConflict } from '../../../src/domain/editor/schedulePreview';
 import { buildDraft } from '../../../test/builders';
 
 const NOW_MS = Date.parse('2027-03-15T12:00Z');
-
-describe('findPreviewDueDate', () => {
-  it('returns the next occurrence of a running series', () => {
-    expect(findPreviewDueDate(buildDraft(), NOW_MS).wallDate).toBe(
-      '2027-03-16',
-    );
-  });
-
-  it('returns the due time of a past one-off', () => {
-    const { dueMs } = findPreviewDueDate(
-      buildDraft({ recurrence: null }),
-      NOW_MS,
-    );
-
-    expect(dueMs).toBe(Date.parse('2027-03-10T07:00Z'));
-  });
-});
 
 describe('findClockChangeConflict', () => {
   it('finds a gap that a later occurrence falls in', () => {

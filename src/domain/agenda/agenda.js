@@ -1,5 +1,4 @@
 /** The rows of the Schedule's views. */
-import { findPreviewDueDate } from '../editor/schedulePreview';
 import { memoize } from '../memoize';
 import { createOccurrenceId } from '../occurrences/occurrenceId';
 import {
@@ -10,7 +9,11 @@ import {
   isResolved,
 } from '../occurrences/occurrences';
 import { createRecordFilter } from '../records/recordTable';
-import { findNextDueDate, listDueDates } from '../recurrence';
+import {
+  findNextOrStartDueDate,
+  findNextDueDate,
+  listDueDates,
+} from '../recurrence';
 import {
   getEffectiveZone,
   getSchedule,
@@ -117,7 +120,7 @@ export function groupPendingOccurrences(pendingOccurrences) {
 
 /** The next due date of a paused `reminder`, or the start of an ended one. */
 export function getNominalDueDate(reminder, { nowMs, deviceZone }) {
-  return findPreviewDueDate(getSchedule(reminder, deviceZone), nowMs);
+  return findNextOrStartDueDate(getSchedule(reminder, deviceZone), nowMs);
 }
 
 function listNextEntries(records, context) {

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/Field';
 import { HourBands } from '../../../components/HourBands';
 import { moveRecurrence } from '../../../domain/editor/recurrenceEditing';
-import { findPreviewDueDate } from '../../../domain/editor/schedulePreview';
+import { findNextOrStartDueDate } from '../../../domain/recurrence';
 import { getZoneCity } from '../../../domain/time/zoneCatalog';
 import { convertUtcToWallTime } from '../../../domain/time/zones';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -46,7 +46,7 @@ export function WhenCard({ onLayout }) {
   const setFields = useSetFields();
   const schedule = useFormSchedule();
   const { tz, floating } = schedule;
-  const dueDate = findPreviewDueDate(schedule, nowMs);
+  const dueDate = findNextOrStartDueDate(schedule, nowMs);
   const preview = { dueMs: dueDate.dueMs, tz, deviceZone, floating };
   const isTimeChanged =
     dirtyFields.tz || dirtyFields.wallDate || dirtyFields.wallTime;
