@@ -9,6 +9,7 @@ import {
 import {
   pauseReminder,
   resumeReminder,
+  saveReminder,
 } from '../../src/application/reminderThunks';
 import { selectReminder } from '../../src/application/selectors';
 import { undoUserAction } from '../../src/application/userAction';
@@ -170,6 +171,34 @@ describe('restoreOccurrence', () => {
 });
 
 describe('deleteOccurrences', () => {
+  it('deletes a one-off with its occurrence', async () => {
+    const phone = await launchAtDueTime({ recurrence: null });
+
+    await phone.dispatch(deleteOccurrences([firstTarget]));
+
+    expect(phone.select(selectReminder, reminderId)).toBeUndefined();
+  });
+
+  it('brings the one-off back after Undo', async () => {
+    const phone = await launchAtDueTime({ recurrence: null });
+    const snapshot = await phone.dispatch(deleteOccurrences([firstTarget]));
+
+    await phone.dispatch(undoUserAction(snapshot));
+
+    expect(phone.select(selectReminder, reminderId).title).toBe('Vitamins');
+  });
+
+  it('keeps a one-off that has a new time', async () => {
+    const phone = await launchAtDueTime({ recurrence: null });
+    await phone.dispatch(
+      saveReminder(buildDraft({ recurrence: null, wallTime: '12:00' })),
+    );
+
+    await phone.dispatch(deleteOccurrences([firstTarget]));
+
+    expect(phone.listAlertTimes()).toEqual(['2027-03-10T11:00Z']);
+  });
+
   it('cancels the snooze', async () => {
     const phone = await launchAtDueTime();
     await phone.dispatch(snoozeOccurrence(firstTarget, 30));

@@ -1,5 +1,10 @@
 /** Each function returns the changes that one user action makes. */
-import { applyUserEdit, formatInstant } from '../records/records';
+import {
+  applyAutomaticEdit,
+  applyUserEdit,
+  formatInstant,
+} from '../records/records';
+import { yieldsOccurrence } from '../reminders/reminderSchedule';
 import { MINUTE_MS } from '../time/calendar';
 import { createOccurrenceRecord, UPCOMING_FIELDS } from './occurrenceRecord';
 import {
@@ -81,8 +86,25 @@ export function planRestore(records, target, context) {
     : {};
 }
 
+/**
+ * No screen reaches a one-off whose occurrence is deleted, so it is deleted too.
+ * As a side effect, that loses to a rescheduling on another device.
+ */
+function deleteOneOffs(occurrences) {
+  return occurrences
+    .filter(
+      ({ id, reminder, wallDate }) =>
+        reminder?.recurrence === null &&
+        yieldsOccurrence(reminder, id, wallDate),
+    )
+    .map(({ reminder }) => applyAutomaticEdit(reminder, { deleted: true }));
+}
+
 export function planOccurrenceDeletion(records, targets, context) {
   const occurrences = listLiveOccurrences(records, targets, context);
   const fields = { deleted: true, snoozedUntil: null };
-  return editOccurrences(occurrences, fields, context);
+  return {
+    ...editOccurrences(occurrences, fields, context),
+    reminders: deleteOneOffs(occurrences),
+  };
 }
