@@ -9,8 +9,8 @@ import { MINUTE_MS } from '../time/calendar';
 import { createOccurrenceRecord, UPCOMING_FIELDS } from './occurrenceRecord';
 import {
   canRestore,
+  findLiveOccurrence,
   findOccurrence,
-  isDeleted,
   isResolved,
 } from './occurrences';
 
@@ -41,8 +41,8 @@ function resolveOccurrences(occurrences, status, context) {
 
 function listLiveOccurrences(records, targets, context) {
   return targets
-    .map(target => findOccurrence(records, target, context))
-    .filter(occurrence => occurrence && !isDeleted(occurrence));
+    .map(target => findLiveOccurrence(records, target, context))
+    .filter(Boolean);
 }
 
 function listUnresolvedOccurrences(records, targets, context) {

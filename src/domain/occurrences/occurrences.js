@@ -190,6 +190,12 @@ export function findOccurrence(records, target, context) {
   return describeDueDate(records, reminder, { wallDate, dueMs }, context);
 }
 
+/** Like `findOccurrence`, but also null for a deleted occurrence. */
+export function findLiveOccurrence(records, target, context) {
+  const occurrence = findOccurrence(records, target, context);
+  return occurrence && isDeleted(occurrence) ? null : occurrence;
+}
+
 /** Yields the occurrences of `reminder` after now, resolved ones included. */
 function* iterateFutureOccurrences(records, reminder, context) {
   if (!isActive(reminder)) {

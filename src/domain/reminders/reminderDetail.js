@@ -1,22 +1,16 @@
 import { getNominalDueDate, groupPendingOccurrences } from '../agenda/agenda';
 import {
+  findLiveOccurrence,
   findNextOccurrence,
-  findOccurrence,
   getLiveReminder,
   isResolved,
   listNextOccurrences,
-  isDeleted,
 } from '../occurrences/occurrences';
 import { getLivePlace } from '../places/placeChanges';
 import { listOffsetChanges } from './reminderOffsetChange';
 import { getEffectiveZone } from './reminderSchedule';
 
 const NEXT_OCCURRENCE_COUNT = 5;
-
-function findLiveOccurrence(records, target, context) {
-  const occurrence = findOccurrence(records, target, context);
-  return occurrence && isDeleted(occurrence) ? null : occurrence;
-}
 
 function getNominalTime(reminder, context) {
   return {
