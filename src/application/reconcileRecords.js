@@ -18,12 +18,12 @@ import { readTimeContext, selectRecords } from './selectors';
 function applyReconciliation(records) {
   return (dispatch, getState, { clock }) => {
     const context = readTimeContext(getState(), clock);
-    const { occurrences, advancedReminders } = reconcile(records, context);
+    const { occurrences, updatedReminders } = reconcile(records, context);
     if (occurrences.length > 0) {
       dispatch(recordsWritten({ occurrences }));
     }
-    if (advancedReminders.length > 0) {
-      dispatch(recordsStored({ reminders: advancedReminders }));
+    if (updatedReminders.length > 0) {
+      dispatch(recordsStored({ reminders: updatedReminders }));
     }
     const reconciledRecords = applyChanges(records, { occurrences });
     const dueUpdates = findFloatingDueUpdates(reconciledRecords, context);

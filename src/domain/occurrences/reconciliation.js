@@ -102,12 +102,12 @@ function settleUpcomingRecords(records, context) {
  * Brings `records` up to `context.nowMs`. Applying the result and calling this
  * again returns no changes.
  *
- * @returns {{ occurrences: object[], advancedReminders: object[] }} Occurrences
+ * @returns {{ occurrences: object[], updatedReminders: object[] }} Occurrences
  *   to store and sync, and reminders whose new `nextWallDate` is only stored.
  */
 export function reconcile(records, context) {
   const generatedRecords = [];
-  const advancedReminders = [];
+  const updatedReminders = [];
   for (const reminder of listActiveReminders(records.reminders)) {
     const dueDates = listElapsedDueDates(reminder, context);
     if (dueDates.length > 0) {
@@ -115,11 +115,11 @@ export function reconcile(records, context) {
         generateOccurrences(records, reminder, dueDates, context),
       );
       const nextWallDate = findNextWallDate(reminder, context);
-      advancedReminders.push({ ...reminder, nextWallDate });
+      updatedReminders.push({ ...reminder, nextWallDate });
     } else {
       const nextWallDate = findRewoundWallDate(reminder, context);
       if (nextWallDate) {
-        advancedReminders.push({ ...reminder, nextWallDate });
+        updatedReminders.push({ ...reminder, nextWallDate });
       }
     }
   }
@@ -128,7 +128,7 @@ export function reconcile(records, context) {
     ...generatedRecords.flat(),
     ...settleUpcomingRecords(records, context),
   ];
-  return { occurrences, advancedReminders };
+  return { occurrences, updatedReminders };
 }
 
 function findNewFloatingDue(records, reminder, context) {
